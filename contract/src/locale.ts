@@ -1,0 +1,13 @@
+export const LANGUAGES = ['en', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** The supported language of a BCP 47 tag such as `es-MX`. English stands in for any other. */
+export function getLanguage(locale: string): Language {
+  const [languageSubtag] = locale.toLowerCase().split('-');
+  return LANGUAGES.find((language) => language === languageSubtag) ?? 'en';
+}
+
+/** The region of a deployment locale, which always has the form `ll-RR`. */
+export function getRegion(locale: string): string {
+  return locale.slice(-2);
+}
