@@ -191,8 +191,9 @@ export const ROUTES = {
   listRegulars: {
     method: 'GET',
     path: '/v1/regulars',
-    summary: 'List the latest confirmed top-up and package of each recently served number',
+    summary: 'List the latest confirmed sale of a type to each recently served target',
     access: 'active',
+    query: v.pick(sales.SaleRequestSchema, ['type']),
     response: sales.SaleListSchema,
   },
   getSummary: {

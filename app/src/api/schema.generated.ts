@@ -316,7 +316,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** List the latest confirmed top-up and package of each recently served number */
+        /** List the latest confirmed sale of a type to each recently served target */
         get: operations["listRegulars"];
         put?: never;
         post?: never;
@@ -1322,7 +1322,9 @@ export interface operations {
     };
     listRegulars: {
         parameters: {
-            query?: never;
+            query: {
+                type: "topup" | "package" | "payment";
+            };
             header?: never;
             path?: never;
             cookie?: never;
