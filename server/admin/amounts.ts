@@ -4,7 +4,7 @@ import type { DeploymentSettings } from './tables';
 
 const AMOUNT_MESSAGES: Record<AmountError, string> = {
   amount_required: 'has no digits',
-  amount_not_a_number: 'is not a number',
+  amount_not_a_number: 'is not a number in a form such as 1500.50',
   amount_not_positive: 'must be greater than zero',
   amount_ambiguous:
     'is ambiguous: write it without a thousands separator, with at most two decimals',

@@ -11,7 +11,8 @@ const exportSales = async (...args) =>
   parse((await runCommand('export-sales', ...args)).stdout, { bom: true, columns: true });
 
 it("exports only the given terminal's sales", async () => {
-  const [sale] = [await createSale(), await createSale()];
+  const sale = await createSale();
+  await createSale();
   expect(await exportSales('--terminal', sale.terminalId)).toMatchObject([
     { sale_id: sale.id, client_ref: sale.clientRef, amount: '20.00', commission: '1.10' },
   ]);

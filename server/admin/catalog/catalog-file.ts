@@ -12,6 +12,7 @@ import {
   readMinAmount,
   readPresetAmounts,
   readRequiredText,
+  readText,
   readValidityDays,
 } from './cells';
 
@@ -118,7 +119,7 @@ function parseOperator(cells: Cells, kind: OperatorKind, settings: DeploymentSet
 function parsePackage(cells: Cells, settings: DeploymentSettings) {
   return {
     ...parseProduct(cells),
-    description: cells.description?.normalize(),
+    description: readIfPresent(cells.description, (text) => readText('description', text)),
     validity_days: readValidityDays(cells.validity_days),
     price: readAmount('price', cells.price ?? '', settings),
   };
@@ -127,7 +128,7 @@ function parsePackage(cells: Cells, settings: DeploymentSettings) {
 function parseProduct(cells: Cells) {
   return {
     code: readCode('code', cells.code),
-    name: readRequiredText('name', cells.name).replace(/\s+/g, ' '),
+    name: readRequiredText('name', cells.name),
     active: readIfPresent(cells.active, (text) => readBoolean('active', text, true)),
   };
 }

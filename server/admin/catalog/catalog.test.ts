@@ -72,6 +72,7 @@ it('warns of an unknown column', async () => {
 
 it.each([
   ['kind', 'Biller', 'biller'],
+  ['name', 'Sol\u00a0del\nSur', 'Sol del Sur'],
   ['min_amount', '0,00', '0.00'],
   ['max_amount', '$1,500.50', '1500.50'],
   ['preset_amounts', '20, 50, 100', '{20.00,50.00,100.00}'],
@@ -93,6 +94,7 @@ it.each([
   ['code must be up to 64 letters', { ...OPERATOR, code: 'LUNA CEL' }],
   ["kind 'bank' must be one of: mobile, biller, package", { ...OTHER_OPERATOR, kind: 'bank' }],
   ['name is missing', { ...OTHER_OPERATOR, name: '' }],
+  ['name has a control character', { ...OTHER_OPERATOR, name: '\u001b[32mLuna' }],
   ['min_amount must not exceed max_amount', { ...OTHER_OPERATOR, min_amount: 600 }],
   ["max_amount '5.000' is ambiguous", { ...OTHER_OPERATOR, max_amount: '5.000' }],
   ["preset_amounts '20,50' is ambiguous", { ...OTHER_OPERATOR, preset_amounts: '20,50' }],

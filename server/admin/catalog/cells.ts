@@ -13,9 +13,16 @@ const readYesOrNo = createKeywordReader({
   no: ['n', 'false', 'f', '0', 'falso'],
 });
 
+/** Reads text that the app shows on one line. */
+export function readText(column: string, text: string): string {
+  const line = text.normalize().replace(/\s+/g, ' ');
+  if (/\p{Control}/u.test(line)) throw new CommandError(`${column} has a control character`);
+  return line;
+}
+
 export function readRequiredText(column: string, text = ''): string {
   if (text === '') throw new CommandError(`${column} is missing`);
-  return text.normalize();
+  return readText(column, text);
 }
 
 export function readCode(column: string, text = ''): string {

@@ -7,6 +7,7 @@ export function createKeywordReader<Keyword extends string>(
 ): (column: string, text: string) => Keyword {
   const keywords = Object.keys(synonymsByKeyword) as Keyword[];
   return (column, text) => {
+    if (text === '') throw new CommandError(`${column} is missing`);
     const word = normalizeInput(text).toLowerCase();
     const keyword = keywords.find(
       (each) => each === word || synonymsByKeyword[each].includes(word),

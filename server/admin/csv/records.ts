@@ -22,7 +22,10 @@ export interface CsvRecord {
 /** Decoding turns each invalid byte into U+FFFD, and the ASCII characters of UTF-16 into NULs. */
 export function checkEncoding(lineNumber: number, text: string): void {
   if (text.includes('\ufffd') || text.includes('\0')) {
-    throw new LineError(lineNumber, 'the text is not UTF-8: save the file as "CSV UTF-8"');
+    throw new LineError(
+      lineNumber,
+      'the text is not UTF-8, or has a NUL character: save the file as "CSV UTF-8"',
+    );
   }
 }
 
