@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { getNumberLocale } from './locale';
 import { acceptValue, rejectValue, type ParseResult } from './parse-result';
 import { normalizeInput } from './text';
 
@@ -39,7 +40,7 @@ export function calculateCommission(amount: Money, commissionRate: string): Mone
 
 /** Creating an `Intl.NumberFormat` is slow, so callers keep the returned function. */
 export function createMoneyFormatter(locale: string, currency: string): (amount: Money) => string {
-  const numberFormat = new Intl.NumberFormat(locale, {
+  const numberFormat = new Intl.NumberFormat(getNumberLocale(locale), {
     style: 'currency',
     currency,
     currencyDisplay: 'narrowSymbol',
@@ -98,5 +99,5 @@ function splitNumeral(
 }
 
 function getGroupSeparator(locale: string): string | undefined {
-  return /\D/.exec(new Intl.NumberFormat(locale).format(1_000_000))?.[0];
+  return /\D/.exec(new Intl.NumberFormat(getNumberLocale(locale)).format(1_000_000))?.[0];
 }

@@ -1,0 +1,1 @@
+export { OperatorBalanceScreen as default } from '../../features/catalog/operator-balance-screen';

@@ -1,0 +1,1 @@
+export { ReportProblemScreen as default } from '../../../features/support/support-screens';

@@ -1,0 +1,1 @@
+export { LowBalanceScreen as default } from '../../../features/settings/low-balance-screen';

@@ -1,0 +1,1 @@
+export { DisabledStoreScreen as default } from '../features/access/explanation-screens';

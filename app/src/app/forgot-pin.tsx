@@ -1,0 +1,1 @@
+export { ForgotPinScreen as default } from '../features/access/forgot-pin-screen';

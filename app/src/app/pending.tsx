@@ -1,0 +1,1 @@
+export { PendingStoreScreen as default } from '../features/access/explanation-screens';

@@ -1,0 +1,133 @@
+import { addDays } from '@pos/contract/dates';
+import type { Summary } from '@pos/contract/schemas/reports';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../services';
+import { Button, ButtonRow, IconButton } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import {
+  ChevronLeftIcon,
+  ChevronRightIcon,
+  FileDownIcon,
+  PrinterIcon,
+  ShareIcon,
+} from '../../ui/icons';
+import { DetailList } from '../../ui/rows';
+import { Screen } from '../../ui/screen';
+import { QueryFallback } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
+import { useAction } from '../../ui/use-action';
+import { useFormatters } from '../access/account';
+import { renderSlipHtml, renderSlipText } from '../receipt/slip';
+import { DailyChart } from './daily-chart';
+import { getPeriod, PERIOD_UNITS, type PeriodUnit } from './periods';
+import { useCsvExport, useSummaryQuery } from './queries';
+import { useDayCloseSlip } from './use-day-close-slip';
+
+export function DayCloseScreen() {
+  const { t } = useTranslation();
+  const { getToday, formatMoney, formatPeriod } = useFormatters();
+  const [unit, setUnit] = useState<PeriodUnit>('day');
+  const [date, setDate] = useState(getToday);
+  const period = getPeriod(unit, date);
+  const summaryQuery = useSummaryQuery(period);
+  const summary = summaryQuery.data;
+
+  const hero = (
+    <>
+      <View style={styles.stepper}>
+        <IconButton
+          icon={ChevronLeftIcon}
+          label={t('dayClose.previous')}
+          onPress={() => setDate(addDays(period.from, -1))}
+        />
+        <Text variant="strong" color="onBand" isCentered style={styles.periodLabel}>
+          {formatPeriod(period)}
+        </Text>
+        <IconButton
+          icon={ChevronRightIcon}
+          label={t('dayClose.next')}
+          isDisabled={period.to >= getToday()}
+          onPress={() => setDate(addDays(period.to, 1))}
+        />
+      </View>
+      <Text variant="figure" color="onBand" isCentered>
+        {summary ? formatMoney(summary.confirmed.amount) : '—'}
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('dayClose.title')}
+      hero={hero}
+      footer={summary && <ShareButton summary={summary} />}
+      onRefresh={summaryQuery.refetch}
+    >
+      <View role="radiogroup" aria-label={t('dayClose.period')} style={styles.units}>
+        {PERIOD_UNITS.map((option) => (
+          <Chip
+            key={option}
+            kind="choice"
+            label={t(`dayClose.units.${option}`)}
+            isSelected={option === unit}
+            onPress={() => setUnit(option)}
+            style={styles.unit}
+          />
+        ))}
+      </View>
+      {summary ? <SummaryDetails summary={summary} /> : <QueryFallback query={summaryQuery} />}
+    </Screen>
+  );
+}
+
+function SummaryDetails({ summary }: { summary: Summary }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const slip = useDayCloseSlip(summary);
+  const csvExport = useCsvExport(summary);
+  const print = useAction(() => device.printHtml(renderSlipHtml(slip)));
+
+  return (
+    <>
+      {slip.sections.map(({ heading, lines }, index) => (
+        <Fragment key={heading ?? 'totals'}>
+          <DetailList heading={heading} details={lines} />
+          {index === 0 && <DailyChart period={summary} />}
+        </Fragment>
+      ))}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={PrinterIcon}
+          label={t('common.print')}
+          onPress={print.mutate}
+        />
+        <Button
+          variant="secondary"
+          icon={FileDownIcon}
+          label={t('dayClose.exportCsv')}
+          isBusy={csvExport.isPending}
+          onPress={csvExport.mutate}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+function ShareButton({ summary }: { summary: Summary }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const slip = useDayCloseSlip(summary);
+  const share = useAction(() => device.shareText(renderSlipText(slip)));
+  return <Button icon={ShareIcon} label={t('dayClose.share')} onPress={share.mutate} />;
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  periodLabel: { flex: 1 },
+  units: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  unit: { flexGrow: 1 },
+});

@@ -1,0 +1,40 @@
+import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+import { toInfiniteQueryOptions } from '../../api/use-paged-query';
+import { useServices } from '../../services';
+import { AccountProvider, useSessionState } from '../access/account';
+import { getCatalogQuery } from '../catalog/queries';
+import { useNotificationTaps, usePushChannel } from '../notifications/push';
+import { getHistoryQuery } from '../sales/queries';
+import { SaleDraftProvider } from '../sell/sale-draft';
+import { SentSalesWatcher } from '../sell/sent-sales-watcher';
+import { SCREEN_OPTIONS } from './screen-options';
+
+/** The screens of an active store, and the work that goes on behind all of them. */
+export function StoreLayout() {
+  const account = useSessionState((state) => state.session?.account);
+  usePushChannel();
+  useNotificationTaps();
+  useOfflineData();
+
+  // For one render between the end of the session and the navigation away.
+  if (!account) return null;
+  return (
+    <AccountProvider account={account}>
+      <SaleDraftProvider>
+        <Stack screenOptions={SCREEN_OPTIONS} />
+        <SentSalesWatcher />
+      </SaleDraftProvider>
+    </AccountProvider>
+  );
+}
+
+/** Fetches what must be available offline, even if its screen has never been opened. */
+function useOfflineData(): void {
+  const services = useServices();
+  useEffect(() => {
+    const { queryClient } = services;
+    void queryClient.prefetchQuery(getCatalogQuery(services));
+    void queryClient.prefetchInfiniteQuery(toInfiniteQueryOptions(getHistoryQuery(services, {})));
+  }, [services]);
+}

@@ -1,0 +1,90 @@
+import { ReceiptSchema, type Receipt } from '@pos/contract/schemas/sales';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { parseResponse } from '../../api/client';
+import { useServices } from '../../services';
+import { Button, ButtonRow } from '../../ui/button';
+import { ImageIcon, MessageSquareTextIcon, PrinterIcon } from '../../ui/icons';
+import { FallbackScreen, Screen } from '../../ui/screen';
+import { RADIUS, useColors } from '../../ui/theme';
+import { useAction } from '../../ui/use-action';
+import { SALE_KEYS } from '../sales/sale-cache';
+import { ReceiptPaper } from './receipt-paper';
+import { renderSlipHtml, type Slip } from './slip';
+
+export function ReceiptScreen() {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const receiptQuery = useQuery({
+    queryKey: [...SALE_KEYS.detail(id), 'receipt'],
+    queryFn: () =>
+      parseResponse(
+        ReceiptSchema,
+        api.GET('/v1/transactions/{id}/receipt', { params: { path: { id } } }),
+      ),
+  });
+  if (!receiptQuery.data) return <FallbackScreen title={t('receipt.title')} query={receiptQuery} />;
+  return <LoadedReceipt receipt={receiptQuery.data} />;
+}
+
+function LoadedReceipt({ receipt }: { receipt: Receipt }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const colors = useColors();
+  const paperRef = useRef<View>(null);
+
+  const shareImage = useAction(
+    async () => paperRef.current && device.shareViewAsImage(paperRef.current),
+  );
+  const shareText = useAction(() => device.shareText(receipt.rendered_text));
+  const print = useAction(() => device.printHtml(renderSlipHtml(toSlip(receipt))));
+
+  return (
+    <Screen
+      title={t('receipt.title')}
+      footer={
+        <Button
+          icon={ImageIcon}
+          label={t('receipt.shareImage')}
+          isBusy={shareImage.isPending}
+          onPress={shareImage.mutate}
+        />
+      }
+    >
+      <View style={[styles.frame, { borderColor: colors.divider }]}>
+        <ReceiptPaper ref={paperRef} receipt={receipt} />
+      </View>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={MessageSquareTextIcon}
+          label={t('receipt.shareText')}
+          onPress={shareText.mutate}
+        />
+        <Button
+          variant="secondary"
+          icon={PrinterIcon}
+          label={t('common.print')}
+          onPress={print.mutate}
+        />
+      </ButtonRow>
+    </Screen>
+  );
+}
+
+function toSlip(receipt: Receipt): Slip {
+  return {
+    title: receipt.store_name,
+    subtitle: receipt.status_label,
+    figure: receipt.formatted_amount,
+    sections: [{ heading: `#${receipt.number}`, lines: receipt.lines }],
+  };
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.field },
+});

@@ -1,0 +1,82 @@
+import { parseBillBarcode } from '@pos/contract/barcode';
+import { isLessThan, type Money } from '@pos/contract/money';
+import { formatReference } from '@pos/contract/reference';
+import { BillSchema } from '@pos/contract/schemas/catalog';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { parseResponse } from '../../api/client';
+import { useServices } from '../../services';
+import type { BillDetails } from './sale-draft';
+import type { SaleForm } from './use-sale-form';
+
+/** What a barcode or the biller said, and the form values that it was said about. */
+interface KnownBill extends BillDetails {
+  amount: Money | null;
+  target: string;
+  /** Null for a barcode, which holds for whichever biller is picked. */
+  operatorId: string | null;
+}
+
+function isBillOf(bill: KnownBill, operatorId: string, target: string): boolean {
+  return bill.target === target && (bill.operatorId ?? operatorId) === operatorId;
+}
+
+/** Fills the payment form from a barcode or from the biller's answer. */
+export function useBill({ form, setValues, openConfirm }: SaleForm) {
+  const { slowApi } = useServices();
+  const [knownBill, setKnownBill] = useState<KnownBill>();
+  const [operatorId, target] = useWatch({ control: form.control, name: ['operatorId', 'target'] });
+  const bill = knownBill && isBillOf(knownBill, operatorId, target) ? knownBill : undefined;
+
+  // One bill's amount must not stay in the form when the clerk moves on to another bill.
+  const outdatedAmount = bill ? null : knownBill?.amount;
+  useEffect(() => {
+    if (outdatedAmount === form.getValues('amount')) form.setValue('amount', '');
+  }, [form, outdatedAmount]);
+
+  const lookup = useMutation({
+    mutationFn: (body: { operator_id: string; reference: string }) =>
+      parseResponse(BillSchema, slowApi.POST('/v1/bill-lookups', { body })),
+  });
+
+  function parseOrShowError(code: string) {
+    const barcode = parseBillBarcode(code);
+    if (barcode.ok) return barcode.value;
+    form.setError('target', { message: barcode.error });
+    return undefined;
+  }
+
+  function applyBarcode(code: string): void {
+    const barcode = parseOrShowError(code);
+    if (!barcode) {
+      form.setValue('target', code);
+      return;
+    }
+    const { amount, dueDate } = barcode;
+    const reference = formatReference(barcode.reference);
+    const keptAmount = bill?.amount ? '' : form.getValues('amount');
+    setValues({ target: reference, amount: amount ?? keptAmount });
+    setKnownBill({ operatorId: null, target: reference, amount, holder: null, due_date: dueDate });
+  }
+
+  function fetchAmountDue(): void {
+    const barcode = parseOrShowError(target);
+    if (!barcode) return;
+    lookup.mutate(
+      { operator_id: operatorId, reference: barcode.reference },
+      { onSuccess: (answer) => applyAnswer({ ...answer, operatorId, target }) },
+    );
+  }
+
+  function applyAnswer(answer: KnownBill & { amount: Money }): void {
+    if (!isBillOf(answer, form.getValues('operatorId'), form.getValues('target'))) return;
+    setKnownBill(answer);
+    if (!isLessThan('0.00', answer.amount)) return;
+    setValues({ amount: answer.amount });
+    void form.handleSubmit((order) => openConfirm(order, answer))();
+  }
+
+  const isNothingDue = !!bill?.amount && !isLessThan('0.00', bill.amount);
+  return { bill, isNothingDue, target, lookup, applyBarcode, fetchAmountDue };
+}

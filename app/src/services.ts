@@ -1,0 +1,27 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import type { ApiClient } from './api/client';
+import type { SessionManager } from './api/session';
+import type { Device } from './device/device';
+import type { SentSalesStore } from './features/sell/sent-sales';
+import type { LanguageStore } from './i18n/i18n';
+
+export interface Services {
+  device: Device;
+  apiUrl: string;
+  api: ApiClient;
+  /** For routes that wait on the gateway, a mail server or the assistant. */
+  slowApi: ApiClient;
+  queryClient: QueryClient;
+  session: SessionManager;
+  sentSales: SentSalesStore;
+  languageStore: LanguageStore;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

@@ -1,0 +1,1 @@
+export { exportBrowserApp as default } from '../dev/browser-export';
