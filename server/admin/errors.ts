@@ -66,6 +66,9 @@ export function describeError(error: unknown): string {
     const { constraint = '', code = '', message } = error;
     return CONSTRAINT_MESSAGES[constraint] ?? SQLSTATE_MESSAGES[code] ?? message;
   }
+  if (getErrorCode(error) === 'ERR_INVALID_URL') {
+    return 'the database URL is malformed: percent-encode any # / or ? in its password';
+  }
   return error instanceof Error ? error.message : String(error);
 }
 

@@ -1,5 +1,7 @@
 import type { Writable } from 'node:stream';
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 export interface TableColumn<Row> {
   heading: string;
   getCell: (row: Row) => string | number | null;
@@ -8,6 +10,7 @@ export interface TableColumn<Row> {
 
 /** Keeps `text` on one line, and stops it from moving the cursor or reordering what follows it. */
 export function replaceControlCharacters(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text;
   return text
     .replace(/[\t\n\r\u2028\u2029]+/g, ' ')
     .replace(/[\p{Control}\p{Bidi_Control}]/gu, '\ufffd');
@@ -61,7 +64,7 @@ export class Output {
     for await (const batch of batches) {
       for (const row of batch) {
         const cells = layout.map((column) => {
-          const cell = replaceControlCharacters(String(column.getCell(row) ?? '-')).normalize();
+          const cell = replaceControlCharacters(String(column.getCell(row) ?? '-'));
           column.width = Math.max(column.width, cell.length);
           return cell;
         });

@@ -36,6 +36,11 @@ describe('the connection', () => {
     expect(stderr).toContain('set ADMIN_DATABASE_URL or DATABASE_URL');
   });
 
+  it('explains a malformed URL', async () => {
+    const env = { DATABASE_URL: 'postgres://panel:a#b@localhost/sales' };
+    expect((await runWithEnvironment(env, 'list')).stderr).toContain('URL is malformed');
+  });
+
   it('reports a failure to connect in one line', async () => {
     const { stderr } = await runWithEnvironment({ DATABASE_URL: missingDatabaseUrl }, 'list');
     expect(stderr).toMatch(/^error: cannot use the database: .* does not exist\n$/);

@@ -7,6 +7,8 @@ import { createKeywordReader } from '../csv/keywords';
 import { CommandError } from '../errors';
 import type { DeploymentSettings } from '../tables';
 
+const MAX_CACHED_AMOUNTS = 50_000;
+
 type Column = 'client_ref' | 'amount' | 'status';
 
 const SETTLEMENT_FORMAT: CsvFormat<Column> = {
@@ -41,15 +43,26 @@ export function openSettlementFile(
   path: string,
   settings: DeploymentSettings,
 ): Promise<CsvFile<Column, SettlementRow>> {
+  const readCachedAmount = createAmountReader(settings);
   return openCsvFile(path, SETTLEMENT_FORMAT, (cells, lineNumber) =>
-    parseRow(cells, lineNumber, settings),
+    parseRow(cells, lineNumber, readCachedAmount),
   );
+}
+
+/** Parses each spelling once: a file repeats the same denominations over most of its rows. */
+function createAmountReader(settings: DeploymentSettings): (text: string) => Money {
+  const amountsByText = new Map<string, Money>();
+  return (text) => {
+    const amount = amountsByText.get(text) ?? readAmount('amount', text, settings);
+    if (amountsByText.size < MAX_CACHED_AMOUNTS) amountsByText.set(text, amount);
+    return amount;
+  };
 }
 
 function parseRow(
   cells: CsvCells<Column>,
   lineNumber: number,
-  settings: DeploymentSettings,
+  readCachedAmount: (text: string) => Money,
 ): SettlementRow {
   const reference = normalizeInput(cells.client_ref ?? '');
   if (reference === '') throw new CommandError('client_ref is missing');
@@ -60,6 +73,6 @@ function parseRow(
     reference,
     client_ref: /^[\da-f]{32}$/i.test(hexDigits) ? hexDigits : null,
     status,
-    amount: status === 'delivered' ? readAmount('amount', cells.amount ?? '', settings) : null,
+    amount: status === 'delivered' ? readCachedAmount(cells.amount ?? '') : null,
   };
 }

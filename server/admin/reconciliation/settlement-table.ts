@@ -1,10 +1,11 @@
+import { Readable } from 'node:stream';
 import type { Period } from '@pos/contract/schemas/reports';
 import { sql } from 'kysely';
 import type { AdminDatabase } from '../tables';
 import type { SettlementRow } from './settlement-file';
 
 const INSERT_BATCH_SIZE = 1000;
-const PROGRESS_INTERVAL_ROWS = 100_000;
+const PROGRESS_INTERVAL_ROWS = 100 * INSERT_BATCH_SIZE;
 
 /** Copies `rows` into the temporary table `settlement_rows`, and returns their count. */
 export async function createSettlementTable(
@@ -17,24 +18,30 @@ export async function createSettlementTable(
       line_number int, reference text collate "C", client_ref uuid, status text, amount numeric
     ) on commit drop
   `.execute(transaction);
-  const insertBatch = (batch: SettlementRow[]) =>
-    sql`
+
+  // The stream reads ahead, so one batch is parsed while the previous one is inserted.
+  const batches: AsyncIterable<SettlementRow[]> = Readable.from(groupIntoBatches(rows));
+  let rowCount = 0;
+  for await (const batch of batches) {
+    await sql`
       insert into settlement_rows
       select * from json_populate_recordset(null::settlement_rows, ${JSON.stringify(batch)})
     `.execute(transaction);
-
-  const batch: SettlementRow[] = [];
-  let rowCount = 0;
-  for await (const row of rows) {
-    batch.push(row);
-    rowCount += 1;
-    if (batch.length === INSERT_BATCH_SIZE) await insertBatch(batch.splice(0));
+    rowCount += batch.length;
     if (rowCount % PROGRESS_INTERVAL_ROWS === 0) reportProgress(rowCount);
   }
-  await insertBatch(batch);
   // Autovacuum collects no statistics for a temporary table.
   await sql`analyze settlement_rows`.execute(transaction);
   return rowCount;
+}
+
+async function* groupIntoBatches<Row>(rows: AsyncIterable<Row>): AsyncGenerator<Row[]> {
+  const batch: Row[] = [];
+  for await (const row of rows) {
+    batch.push(row);
+    if (batch.length === INSERT_BATCH_SIZE) yield batch.splice(0);
+  }
+  if (batch.length > 0) yield batch;
 }
 
 /**
