@@ -13,6 +13,9 @@ import { planRound, STORE_COUNT } from './plan';
 import { createServerCluster } from './server-cluster';
 
 const CONCURRENT_STEP_COUNT = 32;
+const MIN_SALES_PER_ROUND = 500;
+/** Every round waits for a server to restart, so a long run has larger rounds. */
+const TARGET_ROUND_COUNT = 20;
 
 /** Runs rounds of the plan until `saleCount` sales are accepted, lets them end, and audits them. */
 export async function executeFaultRun(database, { seed, saleCount }) {
@@ -25,16 +28,17 @@ export async function executeFaultRun(database, { seed, saleCount }) {
     outage: (step) => injectOutage(system, step),
   };
 
+  const salesPerRound = Math.max(MIN_SALES_PER_ROUND, Math.ceil(saleCount / TARGET_ROUND_COUNT));
   await clock.tickDuring(async () => {
     for (let roundIndex = 0; journal.acceptedSaleIds.size < saleCount; roundIndex += 1) {
-      const steps = planRound(seed, roundIndex);
+      const steps = planRound(seed, roundIndex, salesPerRound);
       await pLimit(CONCURRENT_STEP_COUNT).map(steps, (step) => stepRunners[step.kind](step));
       if (journal.unexpectedResponses.length > 0) break;
     }
   });
 
   await gateway.recover();
-  await clock.drainQueue();
+  await clock.drainQueue(journal.deliveries);
   await clients.lookUpInterruptedSales();
   await cluster.shutDown();
 

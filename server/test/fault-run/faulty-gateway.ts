@@ -102,6 +102,8 @@ export async function startFaultyGateway({ journal, cluster, clock }) {
   }
 
   const server = createServer((request, response) => {
+    // During an outage, a connection that is kept alive would let further submissions through.
+    if (!server.listening) response.setHeader('connection', 'close');
     responderTasks.push(handleRequest(request, response));
   });
   const listen = (port) => once(server.listen(port, '127.0.0.1'), 'listening');

@@ -7,8 +7,7 @@ import { OUTAGES } from './outages';
 import { SERVER_COUNT } from './server-cluster';
 
 export const STORE_COUNT = 10;
-const SALES_PER_ROUND = 500;
-const ADMIN_REPEATS_PER_ROUND = 4;
+const SALES_PER_ADMIN_ACTION = 125;
 
 /** From the sample catalog. The rates are restated so that commission is computed independently. */
 const PRODUCTS = [
@@ -27,18 +26,18 @@ const PRODUCTS = [
  * Returns the steps of one round: sales, with every admin action and every outage among them. The
  * seed fixes the steps and their order. How they interleave is up to the scheduler.
  */
-export function planRound(seed, roundIndex) {
+export function planRound(seed, roundIndex, saleCount) {
   const random = createRandom(`${seed}:${roundIndex}`);
-  const steps = Array.from({ length: SALES_PER_ROUND }, () => planSale(random));
+  const steps = Array.from({ length: saleCount }, () => planSale(random));
 
   for (const action of ADMIN_ACTIONS) {
-    for (let count = 0; count < ADMIN_REPEATS_PER_ROUND; count += 1) {
+    for (let count = 0; count < saleCount / SALES_PER_ADMIN_ACTION; count += 1) {
       steps.splice(random.pickIndex(steps.length), 0, planAdminAction(random, action));
     }
   }
   // An outage starts in the first half of the round, so that it always has sales to interrupt.
   for (const outage of OUTAGES) {
-    steps.splice(random.pickIndex(SALES_PER_ROUND / 2), 0, planOutage(random, outage));
+    steps.splice(random.pickIndex(saleCount / 2), 0, planOutage(random, outage));
   }
   return steps;
 }
@@ -76,7 +75,7 @@ function planOutage(random, outage) {
     kind: 'outage',
     outage,
     serverIndex: random.pickIndex(SERVER_COUNT),
-    durationMs: random.pickInteger(100, 400),
+    durationMs: random.pickInteger(200, 800),
   };
 }
 
