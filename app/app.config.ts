@@ -14,14 +14,7 @@ const BLOCKED_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
-if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
-  throw new Error(
-    `A release build needs an https:// address in EXPO_PUBLIC_API_URL, not "${apiUrl}"`,
-  );
-}
-
-export default {
+const CONFIG: ExpoConfig = {
   name: 'Point Sale Top Up',
   slug: 'point-sale-top-up',
   scheme: 'pointsaletopup',
@@ -53,4 +46,15 @@ export default {
       { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
     ],
   ],
-} satisfies ExpoConfig;
+};
+
+/** A function, because Expo loads this file once before it sets NODE_ENV for the build. */
+export default function getConfig(): ExpoConfig {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+    throw new Error(
+      `A release build needs an https:// address in EXPO_PUBLIC_API_URL: "${apiUrl}"`,
+    );
+  }
+  return CONFIG;
+}

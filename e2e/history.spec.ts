@@ -54,7 +54,7 @@ test.describe('with three transactions', () => {
   }
 
   test("the calendar selects a day of the deployment's time zone", async ({ app, page }) => {
-    await app.tapButtons('History', 'Date', /^To /);
+    await app.tapButtons('History', 'Date', 'To');
     await page.getByRole('dialog', { name: 'Calendar' }).getByLabel('Date').fill('2026-01-07');
     await app.tapButtons('Done', 'Close');
     await expect(getRows(app)).toHaveText([/222 123 4567.*Jan 7, 2026/]);

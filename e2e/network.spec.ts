@@ -72,10 +72,11 @@ test('lost answer: after the app is killed, the one sale is found and shown', as
 
 test.describe('a Send that has not reached the server', () => {
   async function loseSend(app, page) {
-    await page.route(SEND_REQUEST, (route) => route.abort(), { times: 1 });
+    await page.route(SEND_REQUEST, (route) => route.abort());
     const request = page.waitForRequest(SEND_REQUEST);
     await app.sellTopUp();
     await app.expectText('The sale has not arrived so far');
+    await page.unroute(SEND_REQUEST);
     return (await request).postDataJSON();
   }
 

@@ -74,6 +74,7 @@ export const TOURS = {
     await sendSale(WRONG_PIN);
     await inspectScreen('confirm-error', text.problems.wrong_pin_other.replace('{{count}}', '4'));
     await sendSale(PIN);
+    await app.expectText('OP-884120');
     await inspectScreen('result', '$4,093.60');
     await app.tapButtons(text.receipt.title);
     await inspectScreen('receipt', '******4567');

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, signedOutTest as test } from './fixtures';
-import { findClippedText, simulateLargeText } from './large-text';
+import { findClippedText, reportLargeFontScale, simulateLargeText } from './large-text';
 import { createSalesHistory, TOURS } from './screen-tours';
 
 test.use({ storeOptions: { balance: '5000.00' } });
@@ -31,6 +31,7 @@ for (const { language, colorScheme, hasLargeText } of VARIANTS) {
       }) => {
         test.slow();
         await createSalesHistory(system, store);
+        if (hasLargeText) await reportLargeFontScale(page);
 
         async function inspectScreen(screenName, expectedText) {
           await app.expectText(expectedText);

@@ -1,9 +1,8 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useState, type ComponentType } from 'react';
 import { createServices } from './create-services';
 import type { Device } from './device/device';
-import { ServicesContext, type Services } from './services';
+import { ServicesProvider, type Services } from './services';
 
 /** Builds the app around the Device and the server address that an entry point hands in. */
 export function createRootComponent(device: Device, apiUrl: string): ComponentType {
@@ -15,11 +14,9 @@ export function createRootComponent(device: Device, apiUrl: string): ComponentTy
     if (!services) return null;
 
     return (
-      <ServicesContext value={services}>
-        <QueryClientProvider client={services.queryClient}>
-          <ExpoRoot context={require.context('./app')} />
-        </QueryClientProvider>
-      </ServicesContext>
+      <ServicesProvider services={services}>
+        <ExpoRoot context={require.context('./app')} />
+      </ServicesProvider>
     );
   };
 }

@@ -98,6 +98,12 @@ function splitNumeral(
   return rejectValue('amount_not_a_number');
 }
 
+const groupSeparatorsByLocale = new Map<string, string | undefined>();
+
 function getGroupSeparator(locale: string): string | undefined {
-  return /\D/.exec(new Intl.NumberFormat(getNumberLocale(locale)).format(1_000_000))?.[0];
+  if (!groupSeparatorsByLocale.has(locale)) {
+    const million = new Intl.NumberFormat(getNumberLocale(locale)).format(1_000_000);
+    groupSeparatorsByLocale.set(locale, /\D/.exec(million)?.[0]);
+  }
+  return groupSeparatorsByLocale.get(locale);
 }

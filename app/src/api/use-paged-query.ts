@@ -6,7 +6,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { PERSISTED } from './query-client';
 
 export interface PagedQueryOptions<ListPage> {
@@ -45,6 +45,14 @@ export function usePagedQuery<ListPage extends Page<unknown>>(
     [pages],
   );
 
+  // A list reports its end only once, which may be during a refetch. The next page follows that.
+  const [endReachedCount, setEndReachedCount] = useState<number>();
+  const { hasNextPage, isFetching, isSuccess, fetchNextPage } = query;
+  const isNextPageDue = endReachedCount === items.length && hasNextPage && isSuccess && !isFetching;
+  useEffect(() => {
+    if (isNextPageDue) void fetchNextPage();
+  }, [isNextPageDue, endReachedCount, fetchNextPage]);
+
   /** A refetch requests every loaded page, one after another. */
   function dropLaterPages() {
     queryClient.setQueryData<InfiniteData<ListPage>>(options.queryKey, (data) =>
@@ -64,8 +72,6 @@ export function usePagedQuery<ListPage extends Page<unknown>>(
       dropLaterPages();
       return query.refetch();
     },
-    loadMore: () => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
+    loadMore: () => setEndReachedCount(items.length),
   };
 }

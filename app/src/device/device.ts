@@ -1,5 +1,5 @@
 import type { LocalDate } from '@pos/contract/dates';
-import type { ComponentType } from 'react';
+import type { ComponentType, RefObject } from 'react';
 import type { View } from 'react-native';
 
 type Unsubscribe = () => void;
@@ -43,7 +43,7 @@ export interface Device {
   openUrl: (url: string) => Promise<unknown>;
   shareText: (text: string) => Promise<unknown>;
   /** Shares a picture of the whole of `view`, including what is scrolled out of sight. */
-  shareViewAsImage: (view: View) => Promise<unknown>;
+  shareViewAsImage: (view: RefObject<View | null>) => Promise<unknown>;
   shareCsv: (fileName: string, content: Uint8Array<ArrayBuffer>) => Promise<unknown>;
   /** Prints a document laid out for a 58 mm roll. */
   printHtml: (html: string) => Promise<unknown>;

@@ -32,6 +32,7 @@ export function parseWith<Value>(parse: (text: string) => ParseResult<Value, Fie
       const result = parse(dataset.value);
       if (result.ok) return result.value;
       addIssue({ message: result.error });
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- valibot's marker for a failed transform
       return NEVER;
     }),
   );

@@ -19,7 +19,7 @@ export type LanguageStore = PersistedStore<{ preference: LanguagePreference }>;
 /** Starts i18next, and keeps its language in step with the returned store and with the phone. */
 export async function initializeI18n(device: Device): Promise<LanguageStore> {
   const store: LanguageStore = await loadPersistedStore(device.storage, 'language', {
-    preference: 'phone' as LanguagePreference,
+    preference: 'phone',
   });
 
   function resolveLanguage(): Language {

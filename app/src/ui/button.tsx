@@ -39,11 +39,7 @@ export function Button({
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[
-        styles.button,
-        variant === 'primary' && styles.primary,
-        { backgroundColor: colors[background] },
-      ]}
+      style={[styles.button, { backgroundColor: colors[background] }]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && <Icon icon={icon} color={foreground} size={20} />}
@@ -90,8 +86,8 @@ export function IconButton({
     >
       <Icon icon={icon} color={color} size={24} />
       {badgeCount > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors.onBand }]}>
-          <Text variant="caption" color="band" isCentered>
+        <View aria-hidden style={[styles.badge, { backgroundColor: colors.onBand }]}>
+          <Text variant="caption" color="band" isCentered allowFontScaling={false}>
             {badgeCount > 9 ? '9+' : badgeCount}
           </Text>
         </View>
@@ -102,6 +98,7 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: {
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -110,7 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: 28,
   },
-  primary: { minHeight: 52 },
+
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   cell: { flexGrow: 1, maxWidth: '100%' },

@@ -12,11 +12,15 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onSubmit
   error?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A button beside the field, which leaves more room above the keyboard than one below it. */
+  action?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
 /** The input reaches this far under its label, so that a tap on the label focuses it. */
 const LABEL_OVERLAP = 22;
+/** An input does not wrap, and a larger scale would hide part of a phone number. */
+const MAX_INPUT_FONT_SCALE = 1.5;
 
 export function TextField({
   label,
@@ -25,7 +29,7 @@ export function TextField({
   error,
   leading,
   trailing,
-  onBlur,
+  action,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
@@ -35,45 +39,46 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <View
-        style={[
-          styles.box,
-          { backgroundColor: colors.surfaceMuted, borderColor: colors[accentColor ?? 'divider'] },
-        ]}
-      >
-        {leading && <View style={styles.leading}>{leading}</View>}
-        <View style={styles.inputColumn}>
-          {!isCompact && (
-            <Text
-              aria-hidden
-              variant="caption"
-              color={accentColor ?? 'textMuted'}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-          )}
-          <TextInput
-            aria-label={label}
-            autoComplete="off"
-            autoCorrect={false}
-            placeholder={isCompact ? label : undefined}
-            placeholderTextColor={colors.textMuted}
-            cursorColor={colors.brand}
-            onFocus={() => setIsFocused(true)}
-            onBlur={(event) => {
-              setIsFocused(false);
-              onBlur?.(event);
-            }}
-            style={[
-              styles.input,
-              isCompact ? styles.compactInput : styles.labelledInput,
-              { color: colors.text },
-            ]}
-            {...inputProps}
-          />
+      <View style={styles.line}>
+        <View
+          style={[
+            styles.box,
+            { backgroundColor: colors.surfaceMuted, borderColor: colors[accentColor ?? 'divider'] },
+          ]}
+        >
+          {leading && <View style={styles.leading}>{leading}</View>}
+          <View style={styles.inputColumn}>
+            {!isCompact && (
+              <Text
+                aria-hidden
+                variant="caption"
+                color={accentColor ?? 'textMuted'}
+                style={styles.label}
+              >
+                {label}
+              </Text>
+            )}
+            <TextInput
+              aria-label={label}
+              autoComplete="off"
+              maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
+              autoCorrect={false}
+              placeholder={isCompact ? label : undefined}
+              placeholderTextColor={colors.textMuted}
+              cursorColor={colors.brand}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+              style={[
+                styles.input,
+                isCompact ? styles.compactInput : styles.labelledInput,
+                { color: colors.text },
+              ]}
+              {...inputProps}
+            />
+          </View>
+          {trailing}
         </View>
-        {trailing}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
       <FieldMessage error={error} hint={hint} />
     </View>
@@ -97,7 +102,15 @@ export function FieldMessage({ error, hint }: { error?: string; hint?: string })
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
-  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 2, borderRadius: RADIUS.field },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  action: { minWidth: '48%' },
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 2,
+    borderRadius: RADIUS.field,
+  },
   leading: { paddingLeft: SPACE.md },
   inputColumn: { flex: 1 },
   label: {

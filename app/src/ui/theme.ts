@@ -1,4 +1,4 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { field: 14, sheet: 20, pill: 999 };
@@ -84,4 +84,9 @@ export const MONOGRAM_COLORS = [
 
 export function useColors(): typeof LIGHT_COLORS {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
+
+/** Whether the system's text size is so large that a grid needs fewer columns. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= 1.3;
 }

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import type { Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { FormField } from '../../forms/form-field';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ErrorBanner } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/theme';
 import { CodeField } from './code-field';
 import type { useAccessRequest } from './use-access-request';
 
@@ -43,14 +45,14 @@ export function AccessForm<Values extends { terminalId: string }>({
       title={title}
       hasBackButton={!headline}
       hero={
-        <>
+        <View style={headline ? styles.welcome : undefined}>
           {!!headline && (
             <Text variant="headline" color="onBand">
               {headline}
             </Text>
           )}
           <Text color="onBandMuted">{introduction}</Text>
-        </>
+        </View>
       }
       footer={
         <>
@@ -79,3 +81,7 @@ export function AccessForm<Values extends { terminalId: string }>({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  welcome: { gap: SPACE.sm, paddingTop: SPACE.xl, paddingBottom: SPACE.sm },
+});

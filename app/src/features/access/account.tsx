@@ -1,5 +1,5 @@
 import { AccountSchema, type Account } from '@pos/contract/schemas/accounts';
-import { queryOptions } from '@tanstack/react-query';
+import { noop, queryOptions } from '@tanstack/react-query';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -25,6 +25,10 @@ export function getAccountQuery({ api, session }: Services) {
       return account;
     },
   });
+}
+
+export function refreshAccount(services: Services): void {
+  services.queryClient.query(getAccountQuery(services)).catch(noop);
 }
 
 export function AccountProvider({ account, children }: { account: Account; children: ReactNode }) {

@@ -1,14 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { useServices } from '../../services';
-import { getAccountQuery } from './account';
+import { refreshAccount } from './account';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
 
 /** Counts every touch inside it as the clerk's activity, and ends the session when it is due. */
 export function ActivityTracker({ children }: { children: ReactNode }) {
   const services = useServices();
-  const { session, queryClient } = services;
+  const { session } = services;
 
   useEffect(() => {
     const timer = setInterval(() => session.expireIfDue(), EXPIRY_CHECK_INTERVAL_MS);
@@ -22,7 +22,7 @@ export function ActivityTracker({ children }: { children: ReactNode }) {
   /** Returns false, so that the touch goes on to its target. */
   function observeTouch(): boolean {
     session.recordTouch();
-    if (session.hasUnreportedActivity()) void queryClient.prefetchQuery(getAccountQuery(services));
+    if (session.hasUnreportedActivity()) refreshAccount(services);
     return false;
   }
 

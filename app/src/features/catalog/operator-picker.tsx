@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../ui/search-field';
 import { Text } from '../../ui/text';
 import { FieldMessage } from '../../ui/text-field';
-import { RADIUS, SPACE, useColors } from '../../ui/theme';
+import { RADIUS, SPACE, useColors, useHasLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { Monogram } from './monogram';
 
@@ -23,6 +23,7 @@ const MAX_TILE_COUNT = 8;
 export function OperatorPicker({ label, operators, selectedId, onSelect, error }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
+  const columnCount = useHasLargeText() ? 2 : Math.min(operators.length, 4);
   const [search, setSearch] = useState('');
   const matches = operators
     .filter(({ name }) => foldText(name).includes(foldText(search)))
@@ -37,18 +38,19 @@ export function OperatorPicker({ label, operators, selectedId, onSelect, error }
       ? { borderColor: colors.brand, backgroundColor: colors.brandSurface }
       : { borderColor: colors.divider };
     return (
-      <Touchable
-        key={operator.id}
-        role="radio"
-        aria-checked={isSelected}
-        onPress={() => onSelect(operator)}
-        style={[styles.tile, selectionStyle]}
-      >
-        <Monogram name={operator.name} size={36} />
-        <Text variant="caption" color={isSelected ? 'brand' : 'text'} isCentered>
-          {operator.name}
-        </Text>
-      </Touchable>
+      <View key={operator.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+        <Touchable
+          role="radio"
+          aria-checked={isSelected}
+          onPress={() => onSelect(operator)}
+          style={[styles.tile, selectionStyle]}
+        >
+          <Monogram name={operator.name} size={36} />
+          <Text variant="caption" color={isSelected ? 'brand' : 'text'} isCentered>
+            {operator.name}
+          </Text>
+        </Touchable>
+      </View>
     );
   });
 
@@ -79,14 +81,14 @@ function foldText(text: string): string {
 
 const styles = StyleSheet.create({
   picker: { gap: SPACE.xs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  cell: { padding: 3 },
   tile: {
     flexGrow: 1,
-    minWidth: 72,
-    maxWidth: '100%',
     alignItems: 'center',
     gap: SPACE.xs,
-    padding: 6,
+    paddingHorizontal: 2,
+    paddingVertical: 6,
     borderWidth: 2,
     borderRadius: RADIUS.field,
   },

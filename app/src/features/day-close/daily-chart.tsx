@@ -74,7 +74,7 @@ export function DailyChart({ period }: { period: Period }) {
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.xs },
-  bars: { flexDirection: 'row', alignItems: 'flex-end', height: CHART_HEIGHT },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', height: CHART_HEIGHT, marginTop: SPACE.sm },
   bar: { flex: 1, minHeight: MIN_BAR_HEIGHT, borderTopLeftRadius: 6, borderTopRightRadius: 6 },
   weekday: { flex: 1 },
 });

@@ -1,11 +1,12 @@
 import { addDays } from '@pos/contract/dates';
 import type { Summary } from '@pos/contract/schemas/reports';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chip';
+import { Figures } from '../../ui/figures';
 import {
   ChevronLeftIcon,
   ChevronRightIcon,
@@ -56,6 +57,9 @@ export function DayCloseScreen() {
       <Text variant="figure" color="onBand" isCentered>
         {summary ? formatMoney(summary.confirmed.amount) : '—'}
       </Text>
+      <Text color="onBandMuted" isCentered>
+        {t('dayClose.cashTaken')}
+      </Text>
     </>
   );
 
@@ -86,18 +90,25 @@ export function DayCloseScreen() {
 function SummaryDetails({ summary }: { summary: Summary }) {
   const { t } = useTranslation();
   const { device } = useServices();
+  const { formatMoney } = useFormatters();
+  const { confirmed } = summary;
   const slip = useDayCloseSlip(summary);
   const csvExport = useCsvExport(summary);
   const print = useAction(() => device.printHtml(renderSlipHtml(slip)));
 
   return (
     <>
-      {slip.sections.map(({ heading, lines }, index) => (
-        <Fragment key={heading ?? 'totals'}>
-          <DetailList heading={heading} details={lines} />
-          {index === 0 && <DailyChart period={summary} />}
-        </Fragment>
-      ))}
+      <Figures
+        figures={[
+          { label: t('dayClose.commissionEarned'), value: formatMoney(confirmed.commission) },
+          { label: t('dayClose.confirmedSales'), value: `${confirmed.count}` },
+        ]}
+      />
+      <DailyChart period={summary} />
+      {slip.sections.map(
+        ({ heading, lines }) =>
+          !!heading && <DetailList key={heading} heading={heading} details={lines} />,
+      )}
       <ButtonRow>
         <Button
           variant="secondary"

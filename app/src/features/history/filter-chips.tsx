@@ -33,7 +33,7 @@ export function FilterChips({ filter, onChange }: Props) {
         getLabel={(preset) => t(`history.datePresets.${preset}`)}
         onSelect={(preset) => onChange(getPresetRange(preset, today))}
       >
-        <CalendarRows period={period} onChange={onChange} />
+        <CalendarRows period={period} isSet={!!filter.from} onChange={onChange} />
       </FilterChip>
       <FilterChip
         title={t('history.type')}
@@ -107,13 +107,13 @@ function FilterChip<const Value extends string>({
   );
 }
 
-function CalendarRows({
-  period,
-  onChange,
-}: {
+interface CalendarRowsProps {
   period: Period;
+  isSet: boolean;
   onChange: (period: Period) => void;
-}) {
+}
+
+function CalendarRows({ period, isSet, onChange }: CalendarRowsProps) {
   const { t } = useTranslation();
   const { device } = useServices();
   const { getToday, formatDate } = useFormatters();
@@ -121,24 +121,21 @@ function CalendarRows({
   async function pickBound(bound: keyof Period) {
     const date = await device.pickDate({ initial: period[bound], max: getToday() });
     if (!date) return;
-    const { from, to } = { ...period, [bound]: date };
-    onChange(from <= to ? { from, to } : { from: date, to: date });
+    const newPeriod: Period = { ...period, [bound]: date };
+    onChange(newPeriod.from <= newPeriod.to ? newPeriod : { from: date, to: date });
   }
 
   return (
     <View>
-      <LinkRow
-        icon={CalendarIcon}
-        label={t('history.from')}
-        value={formatDate(period.from)}
-        onPress={() => pickBound('from')}
-      />
-      <LinkRow
-        icon={CalendarIcon}
-        label={t('history.to')}
-        value={formatDate(period.to)}
-        onPress={() => pickBound('to')}
-      />
+      {(['from', 'to'] as const).map((bound) => (
+        <LinkRow
+          key={bound}
+          icon={CalendarIcon}
+          label={t(`history.${bound}`)}
+          value={isSet ? formatDate(period[bound]) : undefined}
+          onPress={() => pickBound(bound)}
+        />
+      ))}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconDisc } from '../../ui/icon';
 import type { IconComponent } from '../../ui/icons';
 import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/theme';
+import { SPACE, useHasLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 interface TileProps {
@@ -14,20 +14,16 @@ interface TileProps {
   isPrimary?: boolean;
 }
 
-/** From this text scale on, the longest label no longer fits a third of a narrow screen. */
-const TWO_COLUMN_FONT_SCALE = 1.5;
-
 export function Tile({ icon, label, href, isPrimary }: TileProps) {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale < TWO_COLUMN_FONT_SCALE ? '33.3%' : '50%';
+  const isRow = useHasLargeText();
   return (
-    <Touchable onPress={() => router.navigate(href)} style={[styles.tile, { width }]}>
+    <Touchable onPress={() => router.navigate(href)} style={isRow ? styles.row : styles.tile}>
       {isPrimary ? (
         <IconDisc icon={icon} color="onBrand" background="brand" size={64} />
       ) : (
         <IconDisc icon={icon} size={48} />
       )}
-      <Text variant={isPrimary ? 'label' : 'caption'} isCentered>
+      <Text variant={isPrimary ? 'label' : 'caption'} isCentered={!isRow} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -40,5 +36,13 @@ export function TileGrid({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
-  tile: { alignItems: 'center', gap: 6, paddingVertical: SPACE.sm },
+  tile: { width: '33.3%', alignItems: 'center', gap: 6, paddingVertical: SPACE.sm },
+  row: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.lg,
+    padding: SPACE.sm,
+  },
+  label: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { toInfiniteQueryOptions } from '../../api/use-paged-query';
@@ -34,7 +35,8 @@ function useOfflineData(): void {
   const services = useServices();
   useEffect(() => {
     const { queryClient } = services;
-    void queryClient.prefetchQuery(getCatalogQuery(services));
-    void queryClient.prefetchInfiniteQuery(toInfiniteQueryOptions(getHistoryQuery(services, {})));
+    const historyQuery = toInfiniteQueryOptions(getHistoryQuery(services, {}));
+    queryClient.query(getCatalogQuery(services)).catch(noop);
+    queryClient.infiniteQuery(historyQuery).catch(noop);
   }, [services]);
 }

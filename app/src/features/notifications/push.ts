@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { probeServer, useIsOnline } from '../../api/connectivity';
 import { openPushChannel } from '../../api/push-channel';
 import { useServices, type Services } from '../../services';
-import { getAccountQuery, useSessionState } from '../access/account';
+import { refreshAccount, useSessionState } from '../access/account';
 import { BALANCE_KEY } from '../balance/queries';
 import { SALE_KEYS } from '../sales/sale-cache';
 import { NOTIFICATIONS_KEY } from './queries';
@@ -22,7 +22,7 @@ export function usePushChannel(): void {
       onEvent: (event) => handlePushEvent(services, event),
       onDisconnect({ isUnauthorized }) {
         // The response says which it was: the session ended, or the store is pending or disabled.
-        if (isUnauthorized) void services.queryClient.prefetchQuery(getAccountQuery(services));
+        if (isUnauthorized) refreshAccount(services);
         else probeServer(services.api);
       },
     });
@@ -53,7 +53,7 @@ function handlePushEvent(services: Services, event: PushEvent): void {
 
   if (event.type === 'ready') {
     invalidateKeys(NOTIFICATIONS_KEY, BALANCE_KEY, SALE_KEYS.all);
-    void queryClient.prefetchQuery(getAccountQuery(services));
+    refreshAccount(services);
   } else if (event.type === 'balance') {
     invalidateKeys(BALANCE_KEY, SALE_KEYS.all);
   } else if (event.type === 'notification') {

@@ -37,9 +37,7 @@ function LoadedReceipt({ receipt }: { receipt: Receipt }) {
   const colors = useColors();
   const paperRef = useRef<View>(null);
 
-  const shareImage = useAction(
-    async () => paperRef.current && device.shareViewAsImage(paperRef.current),
-  );
+  const shareImage = useAction(() => device.shareViewAsImage(paperRef));
   const shareText = useAction(() => device.shareText(receipt.rendered_text));
   const print = useAction(() => device.printHtml(renderSlipHtml(toSlip(receipt))));
 

@@ -9,7 +9,7 @@ import { usePinForm } from '../../forms/use-schema-form';
 import { useServices } from '../../services';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { DetailList } from '../../ui/rows';
+import { Figures } from '../../ui/figures';
 import { Screen } from '../../ui/screen';
 import { ErrorBanner } from '../../ui/states';
 import { useFormatters } from '../access/account';
@@ -54,32 +54,36 @@ function ConfirmForm({ order, bill }: Confirmation) {
   const canSend = !isBlocked && !duplicatesQuery.isPending;
   const submitForm = form.handleSubmit(({ pin }) => canSend && sendSale(pin));
 
+  const sendButton = (
+    <Button
+      label={t('confirm.send')}
+      isDisabled={!canSend}
+      isBusy={isSending}
+      onPress={submitForm}
+    />
+  );
+
   return (
     <Screen
       title={t('confirm.title')}
       hasBackButton={!isSending}
       hero={<SaleHero order={order} />}
       footer={
-        <>
-          {!isBlocked && (
-            <FormField
-              form={form}
-              name="pin"
-              label={t('access.pin')}
-              autoFocus
-              error={fieldErrors.pin}
-              submitBehavior="submit"
-              onSubmitEditing={submitForm}
-              {...PIN_INPUT}
-            />
-          )}
-          <Button
-            label={t('confirm.send')}
-            isDisabled={!canSend}
-            isBusy={isSending}
-            onPress={submitForm}
+        isBlocked ? (
+          sendButton
+        ) : (
+          <FormField
+            form={form}
+            name="pin"
+            label={t('access.pin')}
+            autoFocus
+            error={fieldErrors.pin}
+            action={sendButton}
+            submitBehavior="submit"
+            onSubmitEditing={submitForm}
+            {...PIN_INPUT}
           />
-        </>
+        )
       }
     >
       {isUnaffordable ? (
@@ -97,13 +101,14 @@ function ConfirmForm({ order, bill }: Confirmation) {
       {duplicatesQuery.isError && (
         <Banner tone="warning" title={t('confirm.duplicateCheckFailed')} />
       )}
-      {bill && <BillDetailList bill={bill} />}
-      <DetailList
-        details={[
+      <Figures
+        figures={[
           { label: t('sale.commission'), value: commission && formatMoney(commission) },
           { label: t('confirm.balanceAfter'), value: balanceAfter && formatMoney(balanceAfter) },
         ]}
       />
+      {bill && <BillDetailList bill={bill} />}
+      {!isBlocked && <Banner tone="brand" title={t('confirm.hint')} />}
     </Screen>
   );
 }

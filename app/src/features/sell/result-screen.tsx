@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
+import { Figures } from '../../ui/figures';
 import { DetailList } from '../../ui/rows';
 import { FallbackScreen, Screen } from '../../ui/screen';
 import { useFormatters } from '../access/account';
@@ -60,24 +61,27 @@ function KnownResult({ saleId }: { saleId: string }) {
 
 function SettledDetails({ sale }: { sale: Sale }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatDateTime } = useFormatters();
   const balanceQuery = useBalanceQuery();
   // The cached balance is the one from before the sale.
   const isBalanceCurrent = balanceQuery.isSuccess && balanceQuery.isFetchedAfterMount;
+  const balance = isBalanceCurrent ? formatMoney(balanceQuery.data.amount) : '—';
+  const commission = sale.status === 'confirmed' ? formatMoney(sale.commission) : null;
   return (
-    <DetailList
-      details={[
-        { label: t('sale.providerRef'), value: sale.provider_ref },
-        {
-          label: t('sale.commission'),
-          value: sale.status === 'confirmed' ? formatMoney(sale.commission) : null,
-        },
-        {
-          label: t('balance.title'),
-          value: isBalanceCurrent ? formatMoney(balanceQuery.data.amount) : null,
-        },
-      ]}
-    />
+    <>
+      <Figures
+        figures={[
+          { label: t('sale.commission'), value: commission },
+          { label: t('balance.title'), value: balance },
+        ]}
+      />
+      <DetailList
+        details={[
+          { label: t('sale.providerRef'), value: sale.provider_ref },
+          { label: t('sale.dateTime'), value: formatDateTime(sale.created_at) },
+        ]}
+      />
+    </>
   );
 }
 

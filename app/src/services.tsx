@@ -1,5 +1,5 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { createContext, use } from 'react';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { createContext, use, type ReactNode } from 'react';
 import type { ApiClient } from './api/client';
 import type { SessionManager } from './api/session';
 import type { Device } from './device/device';
@@ -18,10 +18,24 @@ export interface Services {
   languageStore: LanguageStore;
 }
 
-export const ServicesContext = createContext<Services | null>(null);
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({
+  services,
+  children,
+}: {
+  services: Services;
+  children: ReactNode;
+}) {
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+}
 
 export function useServices(): Services {
   const services = use(ServicesContext);
-  if (!services) throw new Error('useServices was called outside ServicesContext');
+  if (!services) throw new Error('useServices was called outside ServicesProvider');
   return services;
 }
