@@ -3,7 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', '.ci/**'];
 
 const DEV_IMPORT = {
   regex: '(^|/)(dev|bench|e2e|test)/',

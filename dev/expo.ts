@@ -1,22 +1,19 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-const PROJECT_DIRECTORIES = {
-  android: fileURLToPath(new URL('../app', import.meta.url)),
-  browser: fileURLToPath(new URL('browser', import.meta.url)),
-};
+export const ANDROID_PROJECT = fileURLToPath(new URL('../app', import.meta.url));
+export const BROWSER_PROJECT = fileURLToPath(new URL('browser', import.meta.url));
 
-type ExpoProject = keyof typeof PROJECT_DIRECTORIES;
-
-/** Starts the Expo CLI without network access, telemetry or prompts. Only its errors are shown. */
-export function spawnExpo(project: ExpoProject, args: string[], apiUrl: string): ChildProcess {
+/** Starts the Expo CLI without network access, telemetry or prompts. The caller reads its stderr. */
+export function spawnExpo(projectDirectory: string, args: string[], apiUrl: string) {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
-    cwd: PROJECT_DIRECTORIES[project],
-    stdio: ['ignore', 'ignore', 'inherit'],
+    cwd: projectDirectory,
+    stdio: ['ignore', 'ignore', 'pipe'],
     env: {
       ...process.env,
       EXPO_OFFLINE: '1',
@@ -29,9 +26,12 @@ export function spawnExpo(project: ExpoProject, args: string[], apiUrl: string):
   });
 }
 
-export async function runExpo(project: ExpoProject, args: string[], apiUrl: string): Promise<void> {
-  const expo = spawnExpo(project, args, apiUrl);
-  await once(expo, 'exit');
-  if (expo.exitCode !== 0)
-    throw new Error(`expo ${args.join(' ')} failed for the ${project} project`);
+export async function runExpo(
+  projectDirectory: string,
+  args: string[],
+  apiUrl: string,
+): Promise<void> {
+  const expo = spawnExpo(projectDirectory, args, apiUrl);
+  const [errorOutput] = await Promise.all([text(expo.stderr), once(expo, 'exit')]);
+  if (expo.exitCode !== 0) throw new Error(`expo ${args.join(' ')} failed:\n${errorOutput}`);
 }

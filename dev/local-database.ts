@@ -45,7 +45,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-export interface TemporaryDatabase {
+export interface TemporaryDatabase extends AsyncDisposable {
   url: string;
   drop: () => Promise<void>;
 }
@@ -57,19 +57,18 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await queryDatabase(maintenanceUrl, `create database ${name}`).catch((error: unknown) => {
     throw new Error(describeDatabaseFailure(error));
   });
-  return {
-    url: replaceDatabaseName(maintenanceUrl, name),
-    async drop() {
-      // WITH (FORCE) fails for a role that may not end an autovacuum worker.
-      await queryDatabase(
-        maintenanceUrl,
-        `select pg_terminate_backend(pid) from pg_stat_activity
+
+  async function drop() {
+    // WITH (FORCE) fails for a role that may not end an autovacuum worker.
+    await queryDatabase(
+      maintenanceUrl,
+      `select pg_terminate_backend(pid) from pg_stat_activity
          where datname = $1 and usename = current_user`,
-        [name],
-      );
-      await queryDatabase(maintenanceUrl, `drop database ${name}`);
-    },
-  };
+      [name],
+    );
+    await queryDatabase(maintenanceUrl, `drop database ${name}`);
+  }
+  return { url: replaceDatabaseName(maintenanceUrl, name), drop, [Symbol.asyncDispose]: drop };
 }
 
 export function describeDatabaseFailure(error: unknown): string {

@@ -7,7 +7,7 @@ import { createSmtpMailer } from '../server/connectors/smtp-mailer';
 import { migrateDatabase } from '../server/src/database/migrate';
 import { createLogger } from '../server/src/logger';
 import { createServer } from '../server/src/server';
-import { spawnExpo } from './expo';
+import { BROWSER_PROJECT, spawnExpo } from './expo';
 import { createDatabaseIfMissing, describeDatabaseFailure, getDatabaseUrl } from './local-database';
 import { getOrCreateTerminal, getSeedState, seedDatabase } from './seed';
 import { helpAssistant } from './stand-ins/help-assistant';
@@ -62,7 +62,12 @@ async function startApi(databaseUrl: string, secret: string): Promise<string> {
 /** Starts the bundler, and returns the app's address once its first bundle is built. */
 async function startBrowserApp(apiUrl: string): Promise<string> {
   const port = await getPort({ port: 8081 });
-  const expo = spawnExpo('browser', ['start', '--web', '--localhost', '--port', `${port}`], apiUrl);
+  const expo = spawnExpo(
+    BROWSER_PROJECT,
+    ['start', '--web', '--localhost', '--port', `${port}`],
+    apiUrl,
+  );
+  expo.stderr.pipe(process.stderr);
   process.on('exit', () => expo.kill());
   expo.on('exit', (exitCode) => process.exit(exitCode));
 

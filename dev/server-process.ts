@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 
 const PRODUCTION_ENTRY = new URL('../server/main.ts', import.meta.url);
 
-export interface ServerProcess {
+export interface ServerProcess extends AsyncDisposable {
   url: string;
   pid: number | undefined;
   /** Sends `signal`, and resolves to the exit code. */
@@ -21,7 +21,7 @@ export async function startServerProcess(
   );
   const child = spawn(process.execPath, ['--import', 'tsx', fileURLToPath(entry)], {
     // Not the project's root, whose .env may name real services.
-    cwd: new URL('.', import.meta.url),
+    cwd: new URL('.', entry),
     env: { ...Object.fromEntries(connectionVariables), PORT: '0', ...settings },
   });
   const closed = once(child, 'close');
@@ -43,13 +43,17 @@ export async function startServerProcess(
     );
   });
 
+  async function stop(signal: NodeJS.Signals = 'SIGKILL') {
+    child.kill(signal);
+    await closed;
+    return child.exitCode;
+  }
   return {
     url,
     pid: child.pid,
-    async stop(signal = 'SIGKILL') {
-      child.kill(signal);
-      await closed;
-      return child.exitCode;
+    stop,
+    async [Symbol.asyncDispose]() {
+      await stop();
     },
   };
 }
