@@ -17,7 +17,7 @@ const runCommand = promisify(exec);
 const installDirectory = await mkdtemp(`${tmpdir()}/production-`);
 const database = await createTestDatabase();
 const gatewayServer = createGatewayServer(createRuleGateway());
-const gatewayUrl = await gatewayServer.listen({ host: '127.0.0.1' });
+const gatewayUrl = await gatewayServer.listen({ host: '127.0.0.1', port: 0 });
 
 beforeAll(async () => {
   await runCommand(

@@ -1,8 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import manifest from '../package.json' with { type: 'json' };
 
 const PRODUCTION_ENTRY = new URL('../server/main.ts', import.meta.url);
+
+/** The options that `npm start` gives to Node. */
+const NODE_ARGUMENTS = manifest.scripts.start.split(' ').slice(1, -1);
 
 export interface ServerProcess extends AsyncDisposable {
   url: string;
@@ -19,7 +23,7 @@ export async function startServerProcess(
   const connectionVariables = Object.entries(process.env).filter(([name]) =>
     /^(PG|USER$|HOME$)/.test(name),
   );
-  const child = spawn(process.execPath, ['--import', 'tsx', fileURLToPath(entry)], {
+  const child = spawn(process.execPath, [...NODE_ARGUMENTS, fileURLToPath(entry)], {
     // Not the project's root, whose .env may name real services.
     cwd: new URL('.', entry),
     env: { ...Object.fromEntries(connectionVariables), PORT: '0', ...settings },

@@ -204,3 +204,19 @@ it('completes a sale while 300 gateway calls hang', async () => {
   await runInParallel(300, () => store.sendSale({ target: '2220009999' }));
   expect((await store.completeSale()).status).toBe('confirmed');
 });
+
+it('reads a bounded number of rows per sale, with plans made on empty tables', async () => {
+  const emptyDatabase = await createTestDatabase();
+  onTestFinished(emptyDatabase.drop);
+  const server = await startServer({ DATABASE_URL: emptyDatabase.url });
+  const store = await registerTestStore(server.url, emptyDatabase, { balance: '10000.00' });
+  for (let saleCount = 0; saleCount < 200; saleCount += 1) await store.sendSale();
+  await server.stop('SIGTERM');
+
+  const sumStatistic = (expression) =>
+    emptyDatabase.queryValue(
+      `select sum(${expression})::int from pg_stat_user_tables where relname = 'transactions'`,
+    );
+  await expect.poll(() => sumStatistic('n_tup_upd')).toBe(200);
+  expect(await sumStatistic('seq_tup_read + idx_tup_fetch')).toBeLessThan(200 * 5);
+});

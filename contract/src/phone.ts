@@ -74,8 +74,12 @@ function toDialString(text: string, locale: string): string {
 function findNationalNumber(dialString: string, locale: string): string | undefined {
   const country = getCountry(locale);
   if (!country) return undefined;
+  const callingCode = getCountryCallingCode(country);
+  // Parsing is slow, and most numbers have no trunk prefix (0, 1 or 8) or calling code to remove.
+  if (!/^[+018]/.test(dialString) && !dialString.startsWith(callingCode)) return undefined;
+
   const phone = parsePhoneNumberFromString(dialString, { defaultCountry: country, extract: false });
-  const isLocal = phone?.countryCallingCode === getCountryCallingCode(country);
+  const isLocal = phone?.countryCallingCode === callingCode;
   if (!isLocal || !phone.isPossible()) return undefined;
   return phone.nationalNumber.length >= PHONE_MIN_DIGITS ? phone.nationalNumber : undefined;
 }

@@ -5,6 +5,8 @@ import { RequestNotSentError } from '../src/gateway/gateway';
 const CONNECT_TIMEOUT_MS = 5000;
 const MAX_RESPONSE_BYTES = 1024 * 1024;
 
+const JsonSchema = v.pipe(v.string(), v.parseJson());
+
 export class HttpStatusError extends Error {
   override name = 'HttpStatusError';
   readonly status: number;
@@ -62,7 +64,8 @@ export function createJsonClient(baseUrl: string, bearerToken?: string) {
     const text = await response.body.text();
     if (response.statusCode >= 300) throw new HttpStatusError(response.statusCode);
 
-    const result = v.safeParse(v.pipe(v.string(), v.parseJson(), request.responseSchema), text);
+    // Text that is not JSON stays a string, which no response schema accepts.
+    const result = v.safeParse(request.responseSchema, v.safeParse(JsonSchema, text).output);
     if (result.success) return result.output;
     throw new Error(`invalid response: ${v.getDotPath(result.issues[0]) ?? 'body'} is malformed`);
   };

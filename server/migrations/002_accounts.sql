@@ -106,7 +106,10 @@ begin
     failure_count := store.failed_attempts;
   end if;
 
-  if device_id is null and store.new_devices_blocked then
+  if store.status = 'disabled' then
+    outcome := 'store_disabled';
+    return;
+  elsif device_id is null and store.new_devices_blocked then
     outcome := 'new_device_blocked';
     return;
   elsif lockout_end > now() then

@@ -38,7 +38,7 @@ create table transactions (
 -- sales are found through gateway_attempts.
 create index transactions_history on transactions (store_id, created_at, id);
 create index transactions_by_type on transactions (store_id, type, created_at, id);
-create index transactions_failed on transactions (store_id, created_at, id)
+create index transactions_failed on transactions (store_id, created_at, id, type)
   where failed_at is not null;
 create index transactions_reversed on transactions (store_id, created_at, id)
   where reversed_at is not null;
@@ -57,6 +57,11 @@ begin
   else
     raise sqlstate 'PT403' using message =
       format('status cannot change from %s to %s', old.status, new.status);
+  end if;
+
+  -- A timed-out sale stays on the work queue, so that a late confirmation is found.
+  if new.failure_code is distinct from 'timed_out' then
+    delete from gateway_attempts where store_id = new.store_id and transaction_id = new.id;
   end if;
   return new;
 end $$;

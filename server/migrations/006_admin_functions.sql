@@ -54,6 +54,10 @@ declare
   store constant stores := lock_store(terminal_id);
 begin
   update stores set status = lower(btrim(set_store_status.status)) where id = store.id;
+  -- A PIN that was reset while the store was disabled still calls for a check of who registers.
+  if store.status = 'disabled' and store.pin_version > 0 then
+    perform suspend_claimable_store(store.id);
+  end if;
 end $$;
 
 -- An active store with neither a PIN nor an e-mail could be claimed by anyone who knows its ID.
@@ -195,20 +199,17 @@ begin
   values (sale.store_id, sale.id, 'late_charge', -sale.amount);
 end $$;
 
--- Returns the amount paid. The store's lock excludes a reversal, the only other writer that locks
--- both the balance and the commission total, so the order of those two does not matter here.
+-- Returns the amount paid. The store's lock excludes a reversal and another payout.
 create function pay_commission(terminal_id text)
 returns numeric language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   store constant stores := lock_store(terminal_id);
   unpaid numeric;
 begin
-  select earned - paid into strict unpaid from commission_totals where store_id = store.id
-  for no key update;
+  select earned - paid into strict unpaid from commissions where store_id = store.id;
   if unpaid <= 0 then
     return 0.00;
   end if;
-  update commission_totals set paid = earned where store_id = store.id;
   insert into ledger_entries (store_id, kind, amount) values (store.id, 'commission', unpaid);
   return unpaid;
 end $$;

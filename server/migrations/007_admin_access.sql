@@ -11,7 +11,7 @@ select
   created_at
 from stores
 join balances on balances.store_id = stores.id
-join commission_totals on commission_totals.store_id = stores.id;
+join commissions on commissions.store_id = stores.id;
 
 create view admin_transactions as
 select transactions.*, terminal_id

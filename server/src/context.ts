@@ -10,7 +10,6 @@ import type { RateLimits } from './http/rate-limits';
 import type { Mailer } from './mail/mailer';
 import type { Metrics } from './metrics';
 import type { SettlementWatcher } from './sales/settlement-watcher';
-import type { SettlementWriter } from './sales/settlement-writer';
 
 /** The dependencies of one server process. Functions take it, or a part of it, first. */
 export interface Context {
@@ -22,7 +21,6 @@ export interface Context {
   rateLimits: RateLimits;
   credentials: Credentials;
   catalogCache: CatalogCache;
-  writeSettlement: SettlementWriter;
   settlementWatcher: SettlementWatcher;
   gateway: GatewayCaller;
   mailer: Mailer | undefined;

@@ -27,8 +27,7 @@ import { registerReportRoutes } from './reports/routes';
 import { registerCallbackRoute } from './sales/callback-route';
 import { registerSaleRoutes } from './sales/routes';
 import { SettlementWatcher } from './sales/settlement-watcher';
-import { createSettlementWriter } from './sales/settlement-writer';
-import { startDueStatusChecks } from './sales/status-checks';
+import { deleteAbandonedAttempts, startDueStatusChecks } from './sales/status-checks';
 
 const DRAIN_TIMEOUT_MS = 8000;
 
@@ -70,6 +69,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   tasks.repeat('send admin mail', 10_000, () => sendAdminMail(context));
   tasks.repeat('delete expired sessions', 60_000, () => deleteExpiredSessions(db));
   tasks.repeat('delete expired codes', 60_000, () => deleteExpiredCodes(db));
+  tasks.repeat('delete abandoned attempts', 3_600_000, () => deleteAbandonedAttempts(db));
 
   server.addHook('preClose', (done) => {
     settlementWatcher.close();
@@ -96,7 +96,6 @@ function createContext(options: ServerOptions): Context {
     rateLimits: new RateLimits(),
     credentials: new Credentials(options.secret),
     catalogCache: new CatalogCache(db),
-    writeSettlement: createSettlementWriter(statements),
     settlementWatcher: new SettlementWatcher(statements),
     gateway: new GatewayCaller(options.gateway, metrics),
     mailer,

@@ -1650,7 +1650,7 @@ export interface operations {
                     client_ref: string;
                     /** @enum {string} */
                     status: "ACCEPTED" | "CONFIRMED" | "REJECTED" | "UNKNOWN";
-                    provider_ref?: string | null;
+                    provider_ref?: (string | number) | null;
                     message?: string | null;
                 };
             };

@@ -5,7 +5,7 @@ import { UuidSchema } from './fields';
 export const GatewayReplySchema = v.object({
   client_ref: UuidSchema,
   status: v.picklist(['ACCEPTED', 'CONFIRMED', 'REJECTED', 'UNKNOWN']),
-  provider_ref: v.nullish(v.string()),
+  provider_ref: v.nullish(v.pipe(v.union([v.string(), v.number()]), v.transform(String))),
   message: v.nullish(v.string()),
 });
 export type GatewayReply = v.InferOutput<typeof GatewayReplySchema>;

@@ -44,7 +44,7 @@ export function addStoreCommands(program: Command, context: AdminContext): void 
     .addArgument(TERMINAL_ID_ARGUMENT)
     .action(async (terminalId: string) => {
       await callFunction(db, 'set_store_status', terminalId, 'active');
-      await output.printLines(`Terminal ${terminalId} is active.`);
+      await printWithStatus(terminalId, `Terminal ${terminalId} can sign in.`);
     });
 
   program

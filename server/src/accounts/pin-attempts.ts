@@ -5,7 +5,7 @@ import type { Session } from './sessions';
 
 /** The result of the SQL function `record_pin_attempt`, which holds the lockout rules. */
 export interface PinAttempt {
-  outcome: 'accepted' | 'wrong_pin' | 'locked' | 'new_device_blocked';
+  outcome: 'accepted' | 'wrong_pin' | 'locked' | 'new_device_blocked' | 'store_disabled';
   attempts_left: number | null;
   retry_after_seconds: number | null;
 }

@@ -52,3 +52,12 @@ it('is pending and keeps the name after a PIN reset without an e-mail', async ()
   const { body } = await registerTerminal(store.terminalId, { name: 'Second name' });
   expect(body.account.store).toMatchObject({ name: 'First name', status: 'pending' });
 });
+
+it('is pending after a store is disabled, has its PIN reset and is enabled', async () => {
+  const { terminalId } = await createStore();
+  await database.query(
+    `select set_store_status($1, 'disabled'), reset_pin($1), set_store_status($1, 'active')`,
+    terminalId,
+  );
+  expect((await registerTerminal(terminalId)).body.account.store.status).toBe('pending');
+});

@@ -1,9 +1,11 @@
 import { SESSION_IDLE_TIMEOUT_MS, SESSION_LIFETIME_MS } from '@pos/contract/limits';
 import type { Deployment, StoreStatus } from '@pos/contract/schemas/accounts';
 import { sql } from 'kysely';
+
 import type { Catalog } from '../catalog/catalog';
 import type { Context } from '../context';
 import type { Database } from '../database/database';
+import { defineBatch } from '../database/batching';
 import { ProblemError } from '../http/problem';
 import { hashToken } from './credentials';
 
@@ -36,11 +38,15 @@ const IS_SESSION_LIVE = `
 const FIND_SESSION = {
   name: 'find_session',
   text: `
-    select stores.id, terminal_id, name, status, device_id, pin_mac, sessions.pin_version,
-      (select version from catalog_version where is_singleton) as catalog_version,
-      last_active_at < now() - interval '${ACTIVITY_RESOLUTION_MS} ms' as is_activity_stale
-    from sessions join stores on stores.id = store_id
-    where token_hash = $1 and ${IS_SESSION_LIVE}`,
+    with ${defineBatch('hex_hash text')}
+    select batch_index, session.* from batch, lateral (
+      select stores.id, terminal_id, name, status, device_id, pin_mac, stores.pin_version,
+        (select version from catalog_version where is_singleton) as catalog_version,
+        last_active_at < now() - interval '${ACTIVITY_RESOLUTION_MS} ms' as is_activity_stale
+      from sessions join stores on stores.id = store_id
+      where token_hash = decode(hex_hash, 'hex') and ${IS_SESSION_LIVE}
+      limit 1
+    ) as session`,
 };
 
 const RECORD_ACTIVITY = {
@@ -55,7 +61,9 @@ export async function authenticate(
   { isActivity }: { isActivity: boolean },
 ): Promise<Session> {
   const tokenHash = hashToken(token);
-  const [row] = await statements.execute<SessionRow>(FIND_SESSION, [tokenHash]);
+  const row = await statements.executeBatched<SessionRow>(FIND_SESSION, {
+    hex_hash: tokenHash.toString('hex'),
+  });
   if (!row) throw new ProblemError('session_expired');
 
   const catalog = await catalogCache.getCatalog(row.catalog_version);

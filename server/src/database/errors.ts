@@ -7,8 +7,8 @@ export class DatabaseUnavailableError extends Error {
 
 export const INSUFFICIENT_BALANCE_SQLSTATE = 'PT402';
 
-/** Connection failure, read-only standby, rollback, lack of resources, lock timeout, cancellation. */
-const TRANSIENT_SQLSTATE = /^(08|25006|25P03|40|53|55P03|57)/;
+/** Connection failure, read-only standby, rollback, lack of resources,  cancellation. */
+const TRANSIENT_SQLSTATE = /^(08|25006|25P03|40|53|57)/;
 
 export function hasSqlState(error: unknown, sqlState: string): boolean {
   return error instanceof pg.DatabaseError && error.code === sqlState;

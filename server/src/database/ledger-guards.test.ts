@@ -37,6 +37,7 @@ it.each([
     'PT409',
   ],
   ["a change of a sale's amount", 'update transactions set amount = 10', 'PT403'],
+  ['a direct change of a commission', 'update commission_totals set earned = 5000', 'PT403'],
   ['the deletion of a sale', 'delete from transactions', 'PT403'],
   ['failed to confirmed', buildStatusUpdate(failed, 'confirmed'), 'PT403'],
   ['failed to failed', buildStatusUpdate(failed, 'failed'), 'PT403'],

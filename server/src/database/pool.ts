@@ -4,12 +4,11 @@ import { isStatementError, toUnavailableError } from './errors';
 export const DATABASE_TIMEOUT_MS = 5000;
 
 const { DATE, TIMESTAMPTZ } = pg.types.builtins;
-const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
 
 /** Rows carry dates and timestamps as the API's strings. */
 const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, (text) => text);
-types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
 
 /**
  * A pg pool that reports every outage as `DatabaseUnavailableError`, and discards a connection

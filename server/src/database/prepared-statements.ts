@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { createBatchRunner } from './batching';
 import { SERVER_TIMEOUTS } from './database';
 import { createPool } from './pool';
 
@@ -23,6 +24,7 @@ const PLANNER_OPTIONS = [
 /** Runs the statements of the sale path, on connections that a slow report cannot occupy. */
 export class StatementPool {
   readonly #pool: ReturnType<typeof createPool>;
+  readonly #batchRunners = new Map<PreparedStatement, (input: object) => Promise<unknown>>();
 
   constructor(connectionString: string) {
     const options = PLANNER_OPTIONS.map((option) => `-c ${option}`).join(' ');
@@ -49,6 +51,13 @@ export class StatementPool {
     const [row] = await this.execute<Row>(statement, values);
     if (!row) throw new Error(`statement ${statement.name} returned no row`);
     return row;
+  }
+
+  /** Runs a statement that starts with `defineBatch`, together with concurrent calls of it. */
+  executeBatched<Row>(statement: PreparedStatement, input: object): Promise<Row | undefined> {
+    const runInBatch = this.#batchRunners.get(statement) ?? createBatchRunner(this, statement);
+    this.#batchRunners.set(statement, runInBatch);
+    return runInBatch(input) as Promise<Row | undefined>;
   }
 
   close(): Promise<void> {

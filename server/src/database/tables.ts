@@ -69,7 +69,7 @@ export interface Tables {
     store_id: string;
     transaction_id: string | null;
   };
-  commission_totals: { store_id: string; earned: Money; paid: Money };
+  commissions: { store_id: string; earned: Money; paid: Money };
   notifications: {
     id: Generated<string>;
     store_id: string | null;

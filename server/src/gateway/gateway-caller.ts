@@ -1,11 +1,15 @@
+import type { GatewayReply } from '@pos/contract/schemas/gateway';
 import { runWithTimeout } from '../async/timeout';
 import type { Metrics } from '../metrics';
 import { RequestNotSentError, type Gateway } from './gateway';
 
+export const SUBMIT_TIMEOUT_MS = 120_000;
+
 /** Each kind of call has its own capacity, so that hung calls of one kind starve no other. */
 const CALL_LIMITS = {
-  submit: { timeoutMs: 120_000, maxConcurrency: 10_000 },
-  status: { timeoutMs: 120_000, maxConcurrency: 4000 },
+  submit: { timeoutMs: SUBMIT_TIMEOUT_MS, maxConcurrency: 10_000 },
+  long_status: { timeoutMs: 120_000, maxConcurrency: 2000 },
+  status: { timeoutMs: 10_000, maxConcurrency: 4000 },
   /** The last status check before a refund. */
   final_status: { timeoutMs: 10_000, maxConcurrency: 2000 },
   /** A clerk is waiting: a bill look-up, an operator balance or Check status. */
@@ -18,7 +22,14 @@ export type GatewayOperation = keyof typeof CALL_LIMITS;
 export class GatewayCaller {
   readonly #gateway: Gateway;
   readonly #metrics: Metrics;
-  readonly #activeCallCounts = { submit: 0, status: 0, final_status: 0, inquiry: 0 };
+  readonly #activeCallCounts = {
+    submit: 0,
+    long_status: 0,
+    status: 0,
+    final_status: 0,
+    inquiry: 0,
+  };
+  readonly #clientRefsWithLongCall = new Set<string>();
 
   constructor(gateway: Gateway, metrics: Metrics) {
     this.#gateway = gateway;
@@ -27,6 +38,26 @@ export class GatewayCaller {
 
   getFreeCapacity(operation: GatewayOperation): number {
     return CALL_LIMITS[operation].maxConcurrency - this.#activeCallCounts[operation];
+  }
+
+  getSaleStatus(clientRef: string, operation: GatewayOperation): Promise<GatewayReply> {
+    return this.call(operation, (gateway, signal) => gateway.getSaleStatus(clientRef, signal));
+  }
+
+  /**
+   * A periodic status check. One call per sale waits long enough for a slow provider. Those made
+   * meanwhile time out before the next is due, so a hung sale holds two calls at most.
+   */
+  async pollSaleStatus(clientRef: string): Promise<GatewayReply> {
+    if (this.#clientRefsWithLongCall.has(clientRef) || this.getFreeCapacity('long_status') <= 0) {
+      return this.getSaleStatus(clientRef, 'status');
+    }
+    this.#clientRefsWithLongCall.add(clientRef);
+    try {
+      return await this.getSaleStatus(clientRef, 'long_status');
+    } finally {
+      this.#clientRefsWithLongCall.delete(clientRef);
+    }
   }
 
   async call<Result>(

@@ -18,9 +18,18 @@ function createFormatters({ locale, currency, time_zone: timeZone }: Deployment)
     dateStyle: 'medium',
     timeStyle: 'short',
   });
+  // The format shows no seconds, and consecutive receipts mostly share their minute.
+  let latest = { minute: NaN, text: '' };
+  function formatDateTime(timestamp: string): string {
+    const date = new Date(timestamp);
+    const minute = Math.floor(date.getTime() / 60_000);
+    if (minute !== latest.minute) latest = { minute, text: dateTimeFormat.format(date) };
+    return latest.text;
+  }
+
   return {
     formatMoney: createMoneyFormatter(locale, currency),
-    formatDateTime: (timestamp: string) => dateTimeFormat.format(new Date(timestamp)),
+    formatDateTime,
     toLocalDate: createLocalDateConverter(timeZone),
   };
 }

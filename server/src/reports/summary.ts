@@ -24,7 +24,7 @@ export async function getSummary(db: Database, session: Session, period: Period)
   const dayCount = countDays(period.from, period.to);
   const dates = Array.from({ length: dayCount }, (_, index) => addDays(period.from, index));
   const { earned, paid } = await db
-    .selectFrom('commission_totals')
+    .selectFrom('commissions')
     .select(['earned', 'paid'])
     .where('store_id', '=', session.store.id)
     .executeTakeFirstOrThrow();

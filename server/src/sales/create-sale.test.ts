@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import pg from 'pg';
 import { afterAll, describe, expect, it } from 'vitest';
 import { WRONG_PIN } from '../../test/api-client';
 import { countOutcomes, runInParallel } from '../../test/parallel';
@@ -161,6 +162,28 @@ describe('50 parallel requests', () => {
     expect(new Set(responses.map(({ body }) => body.id)).size).toBe(1);
     expect(await store.getBalance()).toBe('80.00');
     expect(gateway.getSubmissions(request.client_ref)).toHaveLength(1);
+  });
+
+  it("of many stores are not refused for one store's empty balance", async () => {
+    const stores = await runInParallel(5, (index) =>
+      createStore({ balance: index === 0 ? '0.00' : '500.00' }),
+    );
+    const responses = await runInParallel(50, (index) => stores[index % 5].sendSale());
+    expect(countOutcomes(responses)).toEqual({ 201: 40, insufficient_balance: 10 });
+  });
+
+  it("of many stores do not wait for one store's lock", async () => {
+    const [lockedStore, otherStore] = await runInParallel(2, () =>
+      createStore({ balance: '5000.00' }),
+    );
+    const panel = new pg.Client(database.url);
+    await panel.connect();
+    await panel.query(`begin; select unlock_store('${lockedStore.terminalId}')`);
+
+    const delayedResponse = lockedStore.sendSale();
+    const responses = await runInParallel(49, () => otherStore.sendSale());
+    await panel.end();
+    expect(countOutcomes([...responses, await delayedResponse])).toEqual({ 201: 50 });
   });
 
   it('with a wrong PIN get five answers', async () => {

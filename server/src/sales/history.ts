@@ -34,10 +34,8 @@ export function listSales(
   if (status) query = query.where(hasStatus(session.store.id, status));
   if (clientRef) query = query.where('client_ref', '=', clientRef);
 
-  const patterns = getSearchTerms(filter.search ?? '', locale).map(toSubstringPattern);
-  if (patterns.length > 0) {
-    query = query.where((eb) => eb.or(patterns.map((pattern) => eb('target', 'like', pattern))));
-  }
+  const searchTerms = getSearchTerms(filter.search ?? '', locale);
+  if (searchTerms.length > 0) query = query.where((eb) => eb.or(searchTerms.map(containsTerm)));
   return fetchNewestPage(query, 'transactions', filter);
 }
 
@@ -50,7 +48,12 @@ export async function listDuplicateSales(
   const windowStart = getDatabaseTime(-DUPLICATE_WINDOW_MS);
   const query = selectStoreSales(db, session.store.id)
     .where('created_at', '>', getDatabaseTime(-DUPLICATE_LOOKBACK_MS))
-    .where('target', '=', requireValid('target', parseTarget(type, target, locale)))
+    // With `=`, the planner would use the search index, which is slower than one day's rows.
+    .where(
+      'target',
+      'is not distinct from',
+      requireValid('target', parseTarget(type, target, locale)),
+    )
     .where('amount', '=', requireValid('amount', parseAmount(amount, locale)))
     .where((eb) =>
       eb.or([
@@ -98,6 +101,8 @@ function hasStatus(storeId: string, status: SaleStatus): RawBuilder<boolean> {
   }
 }
 
-function toSubstringPattern(term: string): string {
-  return `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+function containsTerm(term: string): RawBuilder<boolean> {
+  // A few digits match so often that the newest rows fill a page sooner than the search index does.
+  if (/^\d{1,3}$/.test(term)) return sql`strpos(target, ${term}) > 0`;
+  return sql`target like ${`%${term.replace(/[\\%_]/g, '\\$&')}%`}`;
 }

@@ -6,7 +6,7 @@ import { createRouter } from '../http/router';
 import { createSale } from './create-sale';
 import { listDuplicateSales, listRegulars, listSales } from './history';
 import { getReceipt, getSale } from './sale';
-import { checkSaleStatus } from './status-checks';
+import { applyStatusReply } from './status-checks';
 
 export function registerSaleRoutes(server: FastifyInstance, context: Context): void {
   const { db, settlementWatcher } = context;
@@ -24,7 +24,8 @@ export function registerSaleRoutes(server: FastifyInstance, context: Context): v
   addRoute(ROUTES.checkSaleStatus, async ({ session: { store }, params }) => {
     const sale = await getSale(db, store.id, params.id);
     if (sale.status !== 'pending') return sale;
-    await mapFailure('gateway_unavailable', checkSaleStatus(context, sale.client_ref, 'inquiry'));
+    const call = context.gateway.getSaleStatus(sale.client_ref, 'inquiry');
+    await applyStatusReply(context, sale.client_ref, await mapFailure('gateway_unavailable', call));
     return getSale(db, store.id, sale.id);
   });
 

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 import { runInParallel } from '../../test/parallel';
+import { HANG } from '../../test/scripted-gateway';
 import { sendCallback, startTestSystem } from '../../test/system';
 import { RequestNotSentError } from '../gateway/gateway';
 
@@ -105,6 +106,13 @@ describe('a status check', () => {
     expect(body.status).toBe('confirmed');
   });
 
+  it('is repeated while an earlier one hangs', async () => {
+    const store = await createStore();
+    const status = vi.fn(() => 'CONFIRMED').mockImplementationOnce(HANG);
+    const sale = await sendScriptedSale(store, { submit: 'ACCEPTED', status });
+    expect((await store.waitForOutcome(sale)).status).toBe('confirmed');
+  });
+
   it('recurs within 15 seconds for an old pending sale', async () => {
     const { sale } = await createPendingSale();
     await database.ageSale(sale.id, '9 minutes');
@@ -181,6 +189,16 @@ describe('a late confirmation', () => {
     const { sale } = await createTimedOutSale();
     await database.ageSale(sale.id, '24 hours');
     await expect.poll(() => countRows('gateway_attempts', sale)).toBe(0);
+  });
+
+  it('is still looked for after 24 hours, until the gateway answers', async () => {
+    const { sale } = await createTimedOutSale();
+    const status = vi.fn(() => 'CONFIRMED').mockRejectedValueOnce(new Error('connection reset'));
+    gateway.setReplies(sale.target, { status });
+    await database.ageSale(sale.id, '24 hours');
+    await expect.poll(() => status).toHaveBeenCalled();
+    await database.ageSale(sale.id, '30 minutes');
+    await expect.poll(() => countRows('admin_late_confirmations', sale)).toBe(1);
   });
 
   it('is recorded for a rejected sale too', async () => {

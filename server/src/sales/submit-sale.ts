@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Database } from '../database/database';
 import { getDatabaseTime } from '../database/time';
 import { RequestNotSentError, type GatewaySale } from '../gateway/gateway';
+import { SUBMIT_TIMEOUT_MS } from '../gateway/gateway-caller';
 import type { ReceiptIssuer } from './receipt';
 import type { ProductCodes } from './sale';
 import { applyGatewayReply } from './settle-sale';
@@ -38,12 +39,12 @@ export async function submitSale(
   }
 }
 
-/** Returns true to at most one caller, and only for an unsent sale before its deadline. */
+/** Returns true to at most one caller, for an unsent sale whose call can end before its deadline. */
 export async function claimResubmission(db: Database, sale: Sale): Promise<boolean> {
   const { numUpdatedRows } = await updateAttempt(db, sale)
     .set({ is_submitted: true })
     .where('is_submitted', '=', false)
-    .where(getDatabaseTime(-SALE_TIMEOUT_MS), '<', sale.created_at)
+    .where(getDatabaseTime(SUBMIT_TIMEOUT_MS - SALE_TIMEOUT_MS), '<', sale.created_at)
     .executeTakeFirst();
   return numUpdatedRows > 0;
 }
