@@ -36,6 +36,8 @@ const CONFIG: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
   },
+  // The router renders every mounted screen again on each navigation. The compiler memoizes them.
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-secure-store',

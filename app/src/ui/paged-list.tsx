@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ComponentType, ReactNode } from 'react';
+import { useCallback, useDeferredValue, type ComponentType, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { PagedQuery } from '../api/use-paged-query';
 import { QueryFallback } from './states';
@@ -21,6 +21,10 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>) {
   const { query, items } = list;
   const refreshControl = useRefreshControl(list.refresh);
+  const renderItem = useCallback(({ item }: { item: Item }) => <Row item={item} />, [Row]);
+
+  // The screen is painted before its rows, so the transition starts at once.
+  if (!useDeferredValue(true, false)) return null;
 
   if (items.length === 0) {
     return (
@@ -39,7 +43,7 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <Row item={item} />}
+      renderItem={renderItem}
       ListHeaderComponent={<>{header}</>}
       ListFooterComponent={
         query.hasNextPage ? (

@@ -1,10 +1,11 @@
-import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { field: 14, sheet: 20, pill: 999 };
 export const TOUCH_TARGET = 48;
 
-export const TYPOGRAPHY = {
+export const TYPOGRAPHY = StyleSheet.create({
   figure: { fontSize: 40, lineHeight: 48, fontWeight: '700' },
   headline: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
@@ -13,7 +14,7 @@ export const TYPOGRAPHY = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
   small: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 13, lineHeight: 17, fontWeight: '500' },
-} satisfies Record<string, TextStyle>;
+});
 
 export const LIGHT_COLORS = {
   band: '#4B22C9',
@@ -82,8 +83,15 @@ export const MONOGRAM_COLORS = [
   '#475569',
 ];
 
-export function useColors(): typeof LIGHT_COLORS {
+/** A context, so that the system's colour scheme has one subscriber and not one per element. */
+export const ColorsContext = createContext(LIGHT_COLORS);
+
+export function useSystemColors(): typeof LIGHT_COLORS {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
+
+export function useColors(): typeof LIGHT_COLORS {
+  return use(ColorsContext);
 }
 
 /** Whether the system's text size is so large that a grid needs fewer columns. */
