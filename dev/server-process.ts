@@ -6,7 +6,7 @@ import manifest from '../package.json' with { type: 'json' };
 const PRODUCTION_ENTRY = new URL('../server/main.ts', import.meta.url);
 
 /** The options that `npm start` gives to Node. */
-const NODE_ARGUMENTS = manifest.scripts.start.split(' ').slice(1, -1);
+const NODE_ARGUMENTS = manifest.scripts.start.split(' ').slice(2, -1);
 
 export interface ServerProcess extends AsyncDisposable {
   url: string;
