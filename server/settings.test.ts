@@ -23,6 +23,8 @@ it.each([
   ['GATEWAY_URL', 'gateway.example'],
   ['PORT', '70000'],
   ['TRUST_PROXY', 'yes'],
+  ['TRUST_PROXY', 'loopback, 10.0.0.0/33'],
+  ['SMTP_URL', 'smtp://user:pa#ss@mail.example'],
   ['GATEWAY_CALLBACK_SECRET', 'secret'],
   ['SMTP_URL', 'mail.example'],
 ])('refuses %s=%s by name', (name, value) => {

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import * as v from 'valibot';
 
 export class SettingsError extends Error {
@@ -13,7 +14,6 @@ const HttpUrlSchema = v.pipe(
 const TokenSchema = v.pipe(v.string(), v.regex(/^[!-~]+$/, 'must be ASCII without spaces'));
 
 const PORT_MESSAGE = 'must be an integer from 0 to 65535';
-const PROXY_ADDRESS = String.raw`(loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:]*(/\d+)?)`;
 
 const SettingsSchema = v.object(
   {
@@ -30,8 +30,8 @@ const SettingsSchema = v.object(
     TRUST_PROXY: v.pipe(
       v.optional(v.string(), 'false'),
       v.toLowerCase(),
-      v.regex(
-        new RegExp(`^(true|false|${PROXY_ADDRESS}(, ?${PROXY_ADDRESS})*)$`),
+      v.check(
+        (text) => /^(true|false)$/.test(text) || text.split(',').every(isProxyAddress),
         'must be true, false, or the comma-separated addresses of the proxies',
       ),
       v.transform(parseTrustProxy),
@@ -47,7 +47,11 @@ const SettingsSchema = v.object(
       ),
     ),
     SMTP_URL: v.optional(
-      v.pipe(v.string(), v.regex(/^smtps?:\/\/\S+$/, 'must be an smtp:// or smtps:// URL')),
+      v.pipe(
+        v.string(),
+        v.url('must be a URL, with any symbol in its password percent-encoded'),
+        v.regex(/^smtps?:\/\/\S+$/, 'must be an smtp:// or smtps:// URL'),
+      ),
     ),
     MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'must be an e-mail address'))),
     ASSISTANT_URL: v.optional(HttpUrlSchema),
@@ -84,6 +88,13 @@ export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
   }
   if (!result.success || messages.length > 0) throw new SettingsError(messages.join('\n'));
   return result.output;
+}
+
+function isProxyAddress(text: string): boolean {
+  const [address = '', prefixLength = '1'] = text.trim().split('/');
+  const maxPrefixLength = { 4: 32, 6: 128 }[isIP(address)] ?? 0;
+  const isRange = Number(prefixLength) >= 1 && Number(prefixLength) <= maxPrefixLength;
+  return isRange || text.trim() === 'loopback';
 }
 
 /** `true` trusts private addresses. Trusting every hop would let a client choose its address. */

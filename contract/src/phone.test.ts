@@ -20,6 +20,10 @@ describe('parsePhone', () => {
     expect(parsePhone(text, 'es-MX')).toEqual({ ok: true, value: text });
   });
 
+  it.each(['011 15 2345-6789', '+54 9 11 2345-6789'])('parses %j in Argentina', (text) => {
+    expect(parsePhone(text, 'es-AR')).toEqual({ ok: true, value: '1123456789' });
+  });
+
   it('keeps the calling code of a foreign number', () => {
     expect(parsePhone('+1 212 555 0123', 'es-MX')).toEqual({ ok: true, value: '12125550123' });
   });

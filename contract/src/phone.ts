@@ -81,5 +81,7 @@ function findNationalNumber(dialString: string, locale: string): string | undefi
   const phone = parsePhoneNumberFromString(dialString, { defaultCountry: country, extract: false });
   const isLocal = phone?.countryCallingCode === callingCode;
   if (!isLocal || !phone.isPossible()) return undefined;
-  return phone.nationalNumber.length >= PHONE_MIN_DIGITS ? phone.nationalNumber : undefined;
+  // The library adds Argentina's mobile marker to a number that was dialled with the prefix 15.
+  const nationalNumber = toDialString(phone.number, locale).slice(`+${callingCode}`.length);
+  return nationalNumber.length >= PHONE_MIN_DIGITS ? nationalNumber : undefined;
 }

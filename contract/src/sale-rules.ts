@@ -11,7 +11,6 @@ export const SALE_STATUSES = ['pending', 'confirmed', 'failed', 'reversed'] as c
 export type SaleStatus = (typeof SALE_STATUSES)[number];
 
 export const FAILURE_CODES = ['rejected', 'timed_out'] as const;
-export type FailureCode = (typeof FAILURE_CODES)[number];
 
 export const OPERATOR_KINDS = ['mobile', 'biller'] as const;
 export type OperatorKind = (typeof OPERATOR_KINDS)[number];

@@ -42,6 +42,13 @@ it('reads a status whose optional fields are absent', async () => {
   expect(requests).toMatchObject([{ method: 'GET', url: `/api/sales/${SALE.client_ref}` }]);
 });
 
+it('keeps the status of a reply whose optional fields are malformed', async () => {
+  const { gateway } = await startGateway(
+    respondWithJson({ ...REPLY, provider_ref: 884120, message: {} }),
+  );
+  expect(await gateway.submitSale(SALE)).toEqual({ ...REPLY, provider_ref: '884120', message: '' });
+});
+
 it('reports a refused connection as not sent', async () => {
   const { gateway, close } = await startGateway(respondWithJson(REPLY));
   close();
@@ -65,7 +72,9 @@ it.each([
 });
 
 it('looks up a bill with its reference escaped', async () => {
-  const { gateway, requests } = await startGateway(respondWithJson({ amount: '85.4' }));
+  const { gateway, requests } = await startGateway(
+    respondWithJson({ amount: '85.4', due_date: '' }),
+  );
   expect(await gateway.lookUpBill('LUZ', 'A/1?')).toEqual({
     amount: '85.40',
     holder: null,

@@ -15,8 +15,8 @@ const BalanceReplySchema = v.object({ amount: AmountSchema });
 
 const BillReplySchema = v.object({
   amount: AmountSchema,
-  holder: v.nullish(v.pipe(v.string(), v.maxLength(200)), null),
-  due_date: v.nullish(LocalDateSchema, null),
+  holder: v.fallback(v.nullable(v.pipe(v.string(), v.maxLength(200))), null),
+  due_date: v.fallback(v.nullable(LocalDateSchema), null),
 });
 
 /** The gateway protocol of docs/gateway.md, over HTTP. */

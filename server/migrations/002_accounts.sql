@@ -93,10 +93,12 @@ declare
   attempts_per_device constant int := 15;
   lockout_duration constant interval := '15 minutes';
   store stores;
+  device devices;
   lockout_end timestamptz;
   failure_count int;
 begin
   select * into strict store from stores where id = store_id for no key update;
+  select * into device from devices where id = device_id;
 
   if device_id is null then
     lockout_end := greatest(store.locked_until, store.new_device_locked_until);
@@ -116,12 +118,18 @@ begin
     outcome := 'locked';
     retry_after_seconds := ceil(extract(epoch from lockout_end - clock_timestamp()));
     return;
+  elsif device_id is not null and device.pin_version is distinct from store.pin_version then
+    -- The PIN changed between its verification and this lock.
+    outcome := 'session_expired';
+    return;
   end if;
 
   lockout_end := null;
   if is_correct then
     outcome := 'accepted';
-    update devices set failed_attempts = 0 where id = device_id and failed_attempts > 0;
+    if device.failed_attempts > 0 then
+      update devices set failed_attempts = 0 where id = device_id;
+    end if;
     if failure_count = 0 then
       return;
     end if;

@@ -50,6 +50,10 @@ end $$;
 create trigger move_balance before insert on ledger_entries
   for each row execute function apply_ledger_entry();
 
+-- A duplicate must be an error before the balance moves. The ledger's own unique indexes are not
+-- enough: under ON CONFLICT DO NOTHING they would skip the entry and keep the move.
+create table direct_entry_keys (kind ledger_entry_kind not null, key text, unique (kind, key));
+
 -- Validates an entry that was inserted by a statement, not derived from a sale by a trigger.
 create function check_direct_ledger_entry() returns trigger language plpgsql as $$
 declare
@@ -58,6 +62,7 @@ declare
     when 'credit' then new.amount > 0 and new.transaction_id is null and new.reference <> ''
     when 'correction' then new.amount < 0 and new.transaction_id is null and new.reference <> ''
     when 'commission' then new.amount > 0 and new.transaction_id is null
+      and new.amount <= (select earned - paid from commissions where store_id = new.store_id)
     when 'late_charge' then exists (
       select from late_confirmations join transactions on id = transaction_id
       where id = new.transaction_id and store_id = new.store_id and amount = -new.amount
@@ -68,15 +73,8 @@ begin
     raise sqlstate 'PT403' using message =
       format('a %s entry of %s cannot be inserted directly', new.kind, new.amount);
   end if;
-  -- ON CONFLICT DO NOTHING would skip a duplicate after apply_ledger_entry has moved the balance.
-  -- The lock makes a parallel duplicate wait, and its 1,024 keys bound the locks of a bulk credit.
-  perform pg_advisory_xact_lock(hashtext(upper(entry_key)) & 1023);
-  if exists (
-    select from ledger_entries
-    where kind = new.kind
-      and (transaction_id = new.transaction_id
-        or (reference is not null and upper(reference) = upper(new.reference)))
-  ) then
+  insert into direct_entry_keys values (new.kind, upper(entry_key)) on conflict do nothing;
+  if not found then
     raise sqlstate 'PT409' using message =
       format('the ledger already has a %s entry for %s', new.kind, entry_key);
   end if;

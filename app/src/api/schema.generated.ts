@@ -1606,8 +1606,7 @@ export interface operations {
             content: {
                 "application/json": {
                     text: string;
-                    /** @enum {string} */
-                    language?: "en" | "es";
+                    language?: ("en" | "es") | null;
                 };
             };
         };
@@ -1651,7 +1650,7 @@ export interface operations {
                     /** @enum {string} */
                     status: "ACCEPTED" | "CONFIRMED" | "REJECTED" | "UNKNOWN";
                     provider_ref?: (string | number) | null;
-                    message?: string | null;
+                    message?: (string | number) | null;
                 };
             };
         };

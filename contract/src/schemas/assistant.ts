@@ -23,7 +23,7 @@ export const AssistantRequestSchema = v.object({
     v.trim(),
     v.nonEmpty('must not be empty'),
   ),
-  language: v.optional(v.picklist(LANGUAGES)),
+  language: v.nullish(v.picklist(LANGUAGES)),
 });
 export type AssistantRequest = v.InferOutput<typeof AssistantRequestSchema>;
 
@@ -32,4 +32,3 @@ export const AssistantExchangeSchema = v.object({
   answer: AssistantMessageSchema,
   remaining_today: v.number(),
 });
-export type AssistantExchange = v.InferOutput<typeof AssistantExchangeSchema>;

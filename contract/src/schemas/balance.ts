@@ -18,7 +18,6 @@ export const LEDGER_ENTRY_KINDS = [
   'late_charge',
   'commission',
 ] as const;
-export type LedgerEntryKind = (typeof LEDGER_ENTRY_KINDS)[number];
 
 export const StatementEntrySchema = v.object({
   id: v.string(),

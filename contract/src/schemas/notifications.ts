@@ -19,4 +19,3 @@ export const NotificationPageSchema = v.object({
   unread_count: v.number(),
   latest_announcement: v.nullable(NotificationSchema),
 });
-export type NotificationPage = v.InferOutput<typeof NotificationPageSchema>;

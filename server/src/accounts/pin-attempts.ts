@@ -1,11 +1,12 @@
 import { timingSafeEqual } from 'node:crypto';
+import type { ProblemCode } from '@pos/contract/problems';
 import type { Context } from '../context';
 import { ProblemError } from '../http/problem';
 import type { Session } from './sessions';
 
 /** The result of the SQL function `record_pin_attempt`, which holds the lockout rules. */
 export interface PinAttempt {
-  outcome: 'accepted' | 'wrong_pin' | 'locked' | 'new_device_blocked' | 'store_disabled';
+  outcome: 'accepted' | ProblemCode;
   attempts_left: number | null;
   retry_after_seconds: number | null;
 }

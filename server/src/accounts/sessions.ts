@@ -55,7 +55,7 @@ const RECORD_ACTIVITY = {
 };
 
 /** Resolves `token` to its live session. The store's status is read on every call. */
-export async function authenticate(
+export async function authenticateToken(
   { statements, catalogCache }: Context,
   token: string,
   { isActivity }: { isActivity: boolean },

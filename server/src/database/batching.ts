@@ -1,11 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
-import { isStatementError } from './errors';
+import { hasSqlState, isStatementError, LOCK_TIMEOUT_SQLSTATE, toUnavailableError } from './errors';
+import { DATABASE_TIMEOUT_MS } from './pool';
 import type { PreparedStatement, StatementPool } from './prepared-statements';
 
 const MAX_BATCH_SIZE = 100;
 /** A batch does not wait for one store's lock. It fails, and its inputs then run separately. */
 const BATCH_LOCK_TIMEOUT_MS = 100;
-const NO_LOCK_TIMEOUT = 0;
+/** A separate run waits for its lock mostly off the connection, which other stores need. */
+const RETRY_LOCK_TIMEOUT_MS = 30;
+const RETRY_DELAY_MS = 200;
 
 interface BatchRow {
   batch_index: number;
@@ -38,6 +42,20 @@ export function createBatchRunner(
     return inputs.map((_input, index) => rows.find((row) => row.batch_index === index));
   }
 
+  async function runSeparately(input: object): Promise<BatchRow | undefined> {
+    const deadlineMs = Date.now() + DATABASE_TIMEOUT_MS;
+    for (;;) {
+      try {
+        const [row] = await runBatch([input], RETRY_LOCK_TIMEOUT_MS);
+        return row;
+      } catch (error) {
+        if (!hasSqlState(error, LOCK_TIMEOUT_SQLSTATE)) throw error;
+        if (Date.now() > deadlineMs) throw toUnavailableError(error);
+        await sleep(RETRY_DELAY_MS * (0.5 + Math.random()));
+      }
+    }
+  }
+
   const loader = new DataLoader(
     (inputs: readonly object[]) => runBatch(inputs, BATCH_LOCK_TIMEOUT_MS),
     {
@@ -53,8 +71,7 @@ export function createBatchRunner(
     } catch (error) {
       if (!isStatementError(error)) throw error;
       // The batch was rolled back, possibly for another input's error or lock.
-      const [row] = await runBatch([input], NO_LOCK_TIMEOUT);
-      return row;
+      return runSeparately(input);
     }
   };
 }

@@ -6,6 +6,7 @@ export class DatabaseUnavailableError extends Error {
 }
 
 export const INSUFFICIENT_BALANCE_SQLSTATE = 'PT402';
+export const LOCK_TIMEOUT_SQLSTATE = '55P03';
 
 /** Connection failure, read-only standby, rollback, lack of resources,  cancellation. */
 const TRANSIENT_SQLSTATE = /^(08|25006|25P03|40|53|57)/;

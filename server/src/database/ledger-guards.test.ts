@@ -25,6 +25,7 @@ it.each([
   ['a negative credit', buildEntryInsert(`'credit', -1, 'R', null`), 'PT403'],
   ['a NaN credit', buildEntryInsert(`'credit', 'NaN', 'R', null`), '23514'],
   ['a third decimal', buildEntryInsert(`'credit', 1.005, 'R', null`), '23514'],
+  ['an unearned commission', buildEntryInsert(`'commission', 1.11, null, null`), 'PT403'],
   ['an overdraft', buildEntryInsert(`'correction', -60.01, 'R', null`), 'PT402'],
   [
     'a refund of a confirmed sale',

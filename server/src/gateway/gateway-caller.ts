@@ -11,10 +11,13 @@ const CALL_LIMITS = {
   long_status: { timeoutMs: 120_000, maxConcurrency: 2000 },
   status: { timeoutMs: 10_000, maxConcurrency: 4000 },
   /** The last status check before a refund. */
-  final_status: { timeoutMs: 10_000, maxConcurrency: 2000 },
+  final_status: { timeoutMs: 20_000, maxConcurrency: 2000 },
   /** A clerk is waiting: a bill look-up, an operator balance or Check status. */
   inquiry: { timeoutMs: 20_000, maxConcurrency: 1000 },
 };
+
+/** How long one slow status reply marks the provider as slow. */
+const SLOW_PROVIDER_WINDOW_MS = 15 * 60_000;
 
 export type GatewayOperation = keyof typeof CALL_LIMITS;
 
@@ -30,6 +33,7 @@ export class GatewayCaller {
     inquiry: 0,
   };
   readonly #clientRefsWithLongCall = new Set<string>();
+  #lastSlowReplyAtMs = 0;
 
   constructor(gateway: Gateway, metrics: Metrics) {
     this.#gateway = gateway;
@@ -54,17 +58,32 @@ export class GatewayCaller {
     }
     this.#clientRefsWithLongCall.add(clientRef);
     try {
-      return await this.getSaleStatus(clientRef, 'long_status');
+      const startMs = Date.now();
+      const reply = await this.getSaleStatus(clientRef, 'long_status');
+      if (Date.now() - startMs > CALL_LIMITS.status.timeoutMs) this.#lastSlowReplyAtMs = Date.now();
+      return reply;
     } finally {
       this.#clientRefsWithLongCall.delete(clientRef);
     }
   }
 
+  /** Waits for a provider that is known to be slow. A silent one delays the refund only briefly. */
+  getFinalSaleStatus(clientRef: string): Promise<GatewayReply> {
+    const isProviderSlow = Date.now() - this.#lastSlowReplyAtMs < SLOW_PROVIDER_WINDOW_MS;
+    const { timeoutMs } = CALL_LIMITS[isProviderSlow ? 'long_status' : 'final_status'];
+    return this.call(
+      'final_status',
+      (gateway, signal) => gateway.getSaleStatus(clientRef, signal),
+      timeoutMs,
+    );
+  }
+
   async call<Result>(
     operation: GatewayOperation,
     sendRequest: (gateway: Gateway, signal: AbortSignal) => Promise<Result>,
+    timeoutMs = CALL_LIMITS[operation].timeoutMs,
   ): Promise<Result> {
-    const { timeoutMs, maxConcurrency } = CALL_LIMITS[operation];
+    const { maxConcurrency } = CALL_LIMITS[operation];
     if (this.getFreeCapacity(operation) <= 0) {
       throw new RequestNotSentError(`${maxConcurrency} ${operation} calls are already in progress`);
     }

@@ -3,7 +3,7 @@ import { BACKGROUND_REQUEST_HEADER } from '@pos/contract/headers';
 import type { Route } from '@pos/contract/routes';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
-import { authenticate, requireActiveStore, type Session } from '../accounts/sessions';
+import { authenticateToken, requireActiveStore, type Session } from '../accounts/sessions';
 import type { Context } from '../context';
 import { ProblemError } from './problem';
 
@@ -36,11 +36,12 @@ export function createRouter(server: FastifyInstance, context: Context) {
     server.route({
       method: route.method,
       url: route.path.replace(/\{(\w+)\}/g, ':$1'),
-      onRequest: route.access === 'public' ? [] : (request) => authorize(context, route, request),
+      onRequest:
+        route.access === 'public' ? [] : (request) => authorizeRequest(context, route, request),
       async handler(request, reply) {
         const output = await handle({
           params: parsePart('path', route.params, request.params),
-          query: parsePart('query', route.query, request.query),
+          query: parsePart('query', route.query, omitEmptyValues(request.query as object)),
           body: parsePart('body', route.body, request.body),
           session: request.session,
           request,
@@ -59,11 +60,15 @@ export function getBearerToken(request: FastifyRequest): string | undefined {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-async function authorize(context: Context, route: Route, request: FastifyRequest): Promise<void> {
+async function authorizeRequest(
+  context: Context,
+  route: Route,
+  request: FastifyRequest,
+): Promise<void> {
   const token = getBearerToken(request);
   if (!token) throw new ProblemError('session_expired');
   const isActivity = !route.isPolling && !(BACKGROUND_REQUEST_HEADER in request.headers);
-  request.session = await authenticate(context, token, { isActivity });
+  request.session = await authenticateToken(context, token, { isActivity });
   await context.rateLimits.countStoreRequest(request.session.store.id);
   if (route.access === 'active') requireActiveStore(request.session);
 }
@@ -77,6 +82,10 @@ function parsePart(partName: string, schema: v.GenericSchema | undefined, input:
   const field = v.getDotPath(issue) ?? undefined;
   const detail = `${field ?? partName}: ${issue.message}`;
   throw new ProblemError('invalid_request', { field, detail });
+}
+
+function omitEmptyValues(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
 function describeIssue(issue: v.BaseIssue<unknown>): string {

@@ -8,7 +8,7 @@ import {
 } from '@pos/contract/push';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
-import { authenticate, requireActiveStore } from '../accounts/sessions';
+import { authenticateToken, requireActiveStore } from '../accounts/sessions';
 import type { Context } from '../context';
 import { getDatabaseTime } from '../database/time';
 import { ProblemError } from '../http/problem';
@@ -65,7 +65,9 @@ async function subscribeSocket(context: Context, hub: PushHub, socket: WebSocket
   const subscription = v.safeParse(SubscriptionMessageSchema, data.toString());
   if (!subscription.success) throw new ProblemError('invalid_request');
 
-  const session = await authenticate(context, subscription.output.token, { isActivity: false });
+  const session = await authenticateToken(context, subscription.output.token, {
+    isActivity: false,
+  });
   requireActiveStore(session);
   await context.rateLimits.countStoreRequest(session.store.id);
   await context.db

@@ -1,5 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 import { PUSH_UNAUTHORIZED_CLOSE_CODE, type PushEvent } from '@pos/contract/push';
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { hashToken } from '../accounts/credentials';
 import { filterActiveSessions, type Session } from '../accounts/sessions';
@@ -19,6 +20,11 @@ interface Subscriber {
 export class PushHub {
   readonly #db: Database;
   readonly #subscribersByStore = new Map<string, Set<Subscriber>>();
+  /** The panel may insert thousands of notifications in one statement. */
+  readonly #notificationLoader = new DataLoader(
+    (ids: readonly string[]) => loadNotifications(this.#db, ids),
+    { cache: false, maxBatchSize: 1000 },
+  );
 
   constructor(db: Database) {
     this.#db = db;
@@ -50,14 +56,8 @@ export class PushHub {
     if (subscribers.length === 0) return;
 
     if (event.type === 'notification') {
-      const notification = await this.#db
-        .selectFrom('notifications')
-        .select(['id as notification_id', 'kind', 'title'])
-        .select(sql<string>`left(body, ${BODY_PREVIEW_LENGTH})`.as('body'))
-        .where('id', '=', event.notification_id)
-        .where('store_id', 'is not distinct from', event.store_id)
-        .executeTakeFirst();
-      if (notification) sendEvent(subscribers, { type: 'notification', ...notification });
+      const notification = await this.#notificationLoader.load(event.notification_id);
+      if (notification?.storeId === event.store_id) sendEvent(subscribers, notification.event);
     } else if (event.type === 'balance') {
       sendEvent(subscribers, { type: 'balance' });
     } else {
@@ -80,6 +80,23 @@ export class PushHub {
     if (storeId) return [...(this.#subscribersByStore.get(storeId) ?? [])];
     return [...this.#subscribersByStore.values()].flatMap((subscribers) => [...subscribers]);
   }
+}
+
+async function loadNotifications(db: Database, ids: readonly string[]) {
+  const rows = await db
+    .selectFrom('notifications')
+    .select(['store_id', 'id as notification_id', 'kind', 'title'])
+    .select(sql<string>`left(body, ${BODY_PREVIEW_LENGTH})`.as('body'))
+    .where('id', 'in', ids)
+    .execute();
+  const notificationsById = new Map<string, { storeId: string | null; event: PushEvent }>();
+  for (const { store_id: storeId, ...fields } of rows) {
+    notificationsById.set(fields.notification_id, {
+      storeId,
+      event: { type: 'notification', ...fields },
+    });
+  }
+  return ids.map((id) => notificationsById.get(id));
 }
 
 function sendEvent(subscribers: Subscriber[], event: PushEvent): void {

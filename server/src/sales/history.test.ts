@@ -26,7 +26,7 @@ describe('the list of sales', async () => {
 
   it.each([
     [{}, [pending, failed, payment, topUp, reversed]],
-    [{ type: 'payment' }, [payment]],
+    [{ type: 'payment', status: '', cursor: '' }, [payment]],
     [{ status: 'pending' }, [pending]],
     [{ status: 'confirmed' }, [payment, topUp]],
     [{ status: 'failed' }, [failed]],

@@ -113,11 +113,9 @@ async function resubmitSale(context: Context, lease: Lease): Promise<void> {
 
 /** Asks once more, then fails and refunds the sale unless that reply settled it. */
 async function expireSale(context: Context, { client_ref: clientRef }: Lease): Promise<void> {
-  const reply = await context.gateway
-    .getSaleStatus(clientRef, 'final_status')
-    .catch((error: unknown) => {
-      context.logger.warn({ err: error, client_ref: clientRef }, 'final status check failed');
-    });
+  const reply = await context.gateway.getFinalSaleStatus(clientRef).catch((error: unknown) => {
+    context.logger.warn({ err: error, client_ref: clientRef }, 'final status check failed');
+  });
   const { sale, issuer } = await getSaleByClientRef(context, clientRef);
   if (reply?.client_ref === clientRef) await applyGatewayReply(context, sale, issuer, reply);
   await timeOutSale(context, sale, issuer);

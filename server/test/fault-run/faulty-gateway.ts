@@ -58,7 +58,7 @@ export async function startFaultyGateway({ journal, cluster, clock }) {
   async function handleRequest(request, response) {
     if (request.method === 'GET') {
       const sale = journal.plannedSales.get(request.url.replace('/sales/', ''));
-      return respond(sale, response, { isSubmission: false });
+      return sendReply(sale, response, { isSubmission: false });
     }
     // A server that is killed while sending leaves an incomplete body.
     const submission = await json(request).catch(() => undefined);
@@ -69,7 +69,7 @@ export async function startFaultyGateway({ journal, cluster, clock }) {
     journal.submissions.set(sale.clientRef, [...earlierSubmissions, submission]);
     if (getOutcome(sale) === 'CONFIRMED') journal.deliveries.add(sale.clientRef);
     journal.countEvent(`gateway.${sale.gatewayFault}`);
-    return respond(sale, response, { isSubmission: true });
+    return sendReply(sale, response, { isSubmission: true });
   }
 
   function getOutcome(sale) {
@@ -79,7 +79,7 @@ export async function startFaultyGateway({ journal, cluster, clock }) {
     return sale.isDeliverable ? 'CONFIRMED' : 'REJECTED';
   }
 
-  function respond(sale, response, { isSubmission }) {
+  function sendReply(sale, response, { isSubmission }) {
     const { clientRef, garbageResponse } = sale;
     const outcome = getOutcome(sale);
     return RESPONDERS[hasRecovered ? 'none' : sale.gatewayFault]({
