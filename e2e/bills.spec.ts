@@ -41,6 +41,8 @@ test('a fetched amount is dropped when the biller changes', async ({ app }) => {
   await fetchAmountDue(app, '0012345678');
   await app.expectScreen('Confirm');
   await app.tapButtons('Back');
+  await app.expectScreen('Service payment');
+  await app.tapButtons('Back', 'Service payment');
   await expect(app.getField('Amount')).toHaveValue('85.40');
   await app.selectOption('Agua Clara');
   await expect(app.getField('Amount')).toHaveValue('');

@@ -48,11 +48,8 @@ test('a captive portal counts as offline', async ({ app, page }) => {
   await app.expectText('Offline');
 });
 
-test('lost answer: after the app is killed, the one sale is found and shown', async ({
-  app,
-  page,
-  store,
-}) => {
+/** Sends a top-up that reaches the server, and then loses the response and the network. */
+async function loseAnswer(app, page) {
   await app.enterTopUp();
   await page.route(SEND_REQUEST, async (route) => {
     await route.fetch();
@@ -61,6 +58,30 @@ test('lost answer: after the app is killed, the one sale is found and shown', as
   });
   await app.sendSale();
   await app.expectStatus('Outcome unknown');
+}
+
+test('"Sell anyway" makes a second sale beside one whose answer was lost', async ({
+  app,
+  page,
+  store,
+}) => {
+  await loseAnswer(app, page);
+  await app.tapButtons('New sale');
+  await app.enterTopUp();
+  await app.expectScreen('Confirm');
+  await page.unrouteAll();
+  await app.tapButtons('Sell anyway');
+  await app.sendSale();
+  await app.expectStatus('Confirmed');
+  expect(await store.listSales()).toHaveLength(2);
+});
+
+test('lost answer: after the app is killed, the one sale is found and shown', async ({
+  app,
+  page,
+  store,
+}) => {
+  await loseAnswer(app, page);
   expect(await app.readStorage()).not.toContain(`\\"${PIN}\\"`);
 
   await page.goto('about:blank');

@@ -1,4 +1,5 @@
 import { createUniqueTarget } from '../server/test/api-client';
+import { sendCallback } from '../server/test/system';
 import { expect, test } from './fixtures';
 
 test('a repeated sale needs "Sell anyway"', async ({ app, store }) => {
@@ -30,6 +31,40 @@ for (const [status, toast, balance] of [
   });
 }
 
+test("another phone's sale that fails stays on Home until it is opened", async ({
+  app,
+  store,
+  system,
+}) => {
+  const sale = await system.sendScriptedSale(store, { submit: 'ACCEPTED' });
+  await app.tapButtons('Refresh');
+  await expect(app.getButton(/Pending/)).toBeVisible();
+  system.gateway.setReplies(sale.target, { status: 'REJECTED' });
+  await app.expectText('$20.00 was returned');
+
+  await app.restartApp();
+  await app.tapButtons(/Failed/);
+  await app.expectStatus('Failed');
+  await app.tapButtons('New sale');
+  await app.expectHome();
+  await expect(app.getButton(/Failed/)).toBeHidden();
+});
+
+test('a sale that was delivered late says that it has been charged', async ({
+  app,
+  store,
+  system,
+}) => {
+  const sale = await store.waitForOutcome(
+    await system.sendScriptedSale(store, { submit: 'REJECTED' }),
+  );
+  await app.setDeviceFlag('denyNotifications');
+  await sendCallback(system.url, { client_ref: sale.client_ref, status: 'CONFIRMED' });
+  await app.tapButtons('History', /Failed/);
+  await system.database.query('select charge_late_sale($1)', sale.id);
+  await app.expectText('Your distributor has charged $20.00');
+});
+
 test('a failed sale is offered again to correct', async ({ app, system }) => {
   system.gateway.setReplies('2227770000', { submit: 'REJECTED' });
   await app.sellTopUp({ phone: '2227770000', amount: '35' });
@@ -59,6 +94,14 @@ test.describe('a regular customer', () => {
       await app.expectDetail('Balance after', '$40.00');
     });
   }
+
+  test('does not pass their operator on to a corrected number', async ({ app }) => {
+    await app.tapButtons('Top-up');
+    await app.fillFields({ 'Phone number': '222 765 4321' });
+    await expect(app.getOption('Brisa Móvil')).toBeChecked();
+    await app.fillFields({ 'Phone number': '222 765 4322' });
+    await expect(app.getOption('Brisa Móvil')).not.toBeChecked();
+  });
 
   test('has their operator suggested', async ({ app }) => {
     await app.tapButtons('Top-up');

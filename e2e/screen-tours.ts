@@ -90,7 +90,7 @@ export const TOURS = {
     await sendSale(PIN);
     await inspectScreen('processing', text.result.pendingTitle);
     await app.tapButtons(text.result.newSale);
-    await inspectScreen('home-pending', text.home.inProgress);
+    await inspectScreen('home-pending', text.home.openSales);
     await enterTopUp('222 555 1111');
     await app.tapButtons(text.sell.continue);
     await inspectScreen('confirm-duplicate', text.confirm.sellAnyway);
@@ -119,7 +119,7 @@ export const TOURS = {
     await app.tapButtons(text.confirm.send);
     await inspectScreen('result-unknown', text.result.unknownTitle);
     await app.tapButtons(text.result.newSale);
-    await inspectScreen('home-offline', text.home.inProgress);
+    await inspectScreen('home-offline', text.home.openSales);
     await app.tapButtons(text.assistant.title);
     await inspectScreen('offline', text.common.offlineMessage);
   },

@@ -94,6 +94,14 @@ test('what was typed survives Back, as far as Home', async ({ app }) => {
   await expect(app.getField('Phone number')).toHaveValue('222 765 4321');
 });
 
+test('what was typed survives the end of the session', async ({ app, store, system }) => {
+  await app.enterTopUp({ phone: '222 765 4321' });
+  await system.database.query('delete from sessions where store_id = $1', store.id);
+  await app.submitSignIn(store.terminalId);
+  await app.tapButtons('Top-up');
+  await expect(app.getField('Phone number')).toHaveValue('222 765 4321');
+});
+
 test('Back from a result leads to Home and an empty form', async ({ app }) => {
   await app.sellTopUp();
   await app.expectStatus('Confirmed');

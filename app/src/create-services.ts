@@ -2,6 +2,7 @@ import { createApiClient } from './api/client';
 import { createQueryClient, persistQueryCache, subscribeToErrors } from './api/query-client';
 import { loadSessionManager } from './api/session';
 import type { Device } from './device/device';
+import { createSaleDraft } from './features/sell/sale-draft';
 import { loadSentSales } from './features/sell/sent-sales';
 import { initializeI18n } from './i18n/i18n';
 import type { Services } from './services';
@@ -18,7 +19,11 @@ export async function createServices(device: Device, serverUrl: string): Promise
     loadSentSales(device.storage),
     initializeI18n(device),
   ]);
-  const session = await loadSessionManager(device.secureStorage, clearCache);
+  const saleDraft = createSaleDraft();
+  const session = await loadSessionManager(device.secureStorage, () => {
+    saleDraft.setState(saleDraft.getInitialState());
+    return clearCache();
+  });
   subscribeToErrors(queryClient, (error) => session.handleError(error));
 
   const getHeaders = () => session.getRequestHeaders();
@@ -29,6 +34,7 @@ export async function createServices(device: Device, serverUrl: string): Promise
     slowApi: createApiClient(apiUrl, SLOW_REQUEST_TIMEOUT_MS, getHeaders),
     queryClient,
     session,
+    saleDraft,
     sentSales,
     languageStore,
   };

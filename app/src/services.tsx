@@ -3,6 +3,7 @@ import { createContext, use, type ReactNode } from 'react';
 import type { ApiClient } from './api/client';
 import type { SessionManager } from './api/session';
 import type { Device } from './device/device';
+import type { SaleDraftStore } from './features/sell/sale-draft';
 import type { SentSalesStore } from './features/sell/sent-sales';
 import type { LanguageStore } from './i18n/i18n';
 
@@ -14,6 +15,7 @@ export interface Services {
   slowApi: ApiClient;
   queryClient: QueryClient;
   session: SessionManager;
+  saleDraft: SaleDraftStore;
   sentSales: SentSalesStore;
   languageStore: LanguageStore;
 }

@@ -54,6 +54,10 @@ describe('parsePhone', () => {
   );
 });
 
+it('splits the long group of a Colombian number', () => {
+  expect(formatPhone('3001234567', 'es-CO')).toBe('300 123 4567');
+});
+
 it.each([
   ['2221234567', '222 123 4567'],
   ['5512345678', '55 1234 5678'],

@@ -52,7 +52,9 @@ export function normalizePhoneFragment(text: string, locale: string): string {
 export function formatPhone(digits: string, locale: string): string {
   const phone = parsePhoneNumberFromString(digits, getCountry(locale));
   const groups = phone?.formatInternational().split(' ').slice(1) ?? [];
-  if (groups.length > 1 && groups.join('') === digits) return groups.join(' ');
+  if (groups.length > 1 && groups.join('') === digits) {
+    return groups.join(' ').replace(/(\d{3,})(\d{4})/, '$1 $2');
+  }
   return digits.replace(/(\d{3})(?=\d{2})/g, '$1 ');
 }
 

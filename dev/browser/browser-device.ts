@@ -24,6 +24,8 @@ export const browserDevice: Device = {
   getLocale: () => navigator.language,
   generateUuid: () => crypto.randomUUID(),
   isRooted: () => localStorage.getItem('device.isRooted') !== null,
+  // A page cannot block the browser's Back button.
+  blockBackButton: () => () => undefined,
   readClipboard: () => navigator.clipboard.readText(),
   writeClipboard: (text) => navigator.clipboard.writeText(text),
 

@@ -125,6 +125,17 @@ create trigger post_refund after update of status on transactions
 create trigger post_reversal after update of status on transactions
   for each row when (new.status = 'reversed') execute function post_sale_to_ledger('reversal');
 
+-- Null unless the gateway confirmed the sale after it had failed.
+create function get_late_status(sale_id uuid) returns text language plpgsql stable as $$
+begin
+  return (
+    select case when charge.id is null then 'uncharged' else 'charged' end
+    from late_confirmations as late
+    left join ledger_entries as charge on charge.transaction_id = sale_id and kind = 'late_charge'
+    where late.transaction_id = sale_id
+  );
+end $$;
+
 -- Running totals, so that reading a store's commission does not scan its sales.
 create table commission_totals (
   store_id uuid primary key references stores,

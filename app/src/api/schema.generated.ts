@@ -555,6 +555,8 @@ export interface components {
             failure_code: ("rejected" | "timed_out") | null;
             failure_reason: string | null;
             reversal_reason: string | null;
+            /** @description Set if the gateway confirmed the sale after it had failed. */
+            late_status: ("uncharged" | "charged") | null;
             /** Format: date-time */
             created_at: string;
             confirmed_at: string | null;

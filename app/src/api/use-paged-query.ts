@@ -13,6 +13,8 @@ export interface PagedQueryOptions<ListPage> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<ListPage>;
   isPersisted?: boolean;
+  /** By default a list is fetched again whenever its screen comes to the front. */
+  staleTime?: number;
 }
 
 export function toInfiniteQueryOptions<ListPage extends Page<unknown>>(
@@ -22,6 +24,7 @@ export function toInfiniteQueryOptions<ListPage extends Page<unknown>>(
     queryKey: options.queryKey,
     queryFn: (context: { pageParam: string | undefined; signal: AbortSignal }) =>
       options.fetchPage(context.pageParam, context.signal),
+    staleTime: options.staleTime ?? 0,
     initialPageParam: undefined,
     getNextPageParam: (page: ListPage) => page.next_cursor,
     ...(options.isPersisted && PERSISTED),

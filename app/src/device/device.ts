@@ -34,6 +34,7 @@ export interface Device {
   getLocale: () => string;
   generateUuid: () => string;
   isRooted: () => boolean;
+  blockBackButton: () => Unsubscribe;
   /** A hint to check the connection. The system's own online flag can be wrong. */
   subscribeToNetworkChanges: (onChange: () => void) => Unsubscribe;
   /** Shows a calendar. Resolves to null if it is dismissed. */

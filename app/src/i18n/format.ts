@@ -11,6 +11,7 @@ export type Formatters = ReturnType<typeof createFormatters>;
 export function createFormatters(
   language: string,
   { locale, currency, time_zone: timeZone }: Pick<Deployment, 'locale' | 'currency' | 'time_zone'>,
+  today: LocalDate,
 ) {
   function createDateFormatter(options: Intl.DateTimeFormatOptions): (isoText: string) => string {
     let dateFormat: Intl.DateTimeFormat | undefined;
@@ -29,10 +30,9 @@ export function createFormatters(
   // A LocalDate parses as midnight in UTC.
   const formatDay = createDateFormatter({ timeZone: 'UTC', ...day });
   const formatDate = createDateFormatter({ timeZone: 'UTC', year: 'numeric', ...day });
-  const getToday = (): LocalDate => toLocalDate(new Date());
 
   return {
-    getToday,
+    today,
     formatMoney: createMoneyFormatter(locale, currency),
     formatTime,
     formatDateTime,
@@ -45,8 +45,8 @@ export function createFormatters(
     /** Gives only as much of the date as differs from today's. */
     formatRecentTime: (timestamp: string) => {
       const date = toLocalDate(new Date(timestamp));
-      if (date === getToday()) return formatTime(timestamp);
-      const isThisYear = date.slice(0, 4) === getToday().slice(0, 4);
+      if (date === today) return formatTime(timestamp);
+      const isThisYear = date.slice(0, 4) === today.slice(0, 4);
       return isThisYear ? formatDayAndTime(timestamp) : formatDateTime(timestamp);
     },
 

@@ -18,9 +18,13 @@ export type LanguageStore = PersistedStore<{ preference: LanguagePreference }>;
 
 /** Starts i18next, and keeps its language in step with the returned store and with the phone. */
 export async function initializeI18n(device: Device): Promise<LanguageStore> {
-  const store: LanguageStore = await loadPersistedStore(device.storage, 'language', {
-    preference: 'phone',
-  });
+  const store = await loadPersistedStore<{ preference: LanguagePreference }>(
+    device.storage,
+    'language',
+    {
+      preference: 'phone',
+    },
+  );
 
   function resolveLanguage(): Language {
     const { preference } = store.getState();

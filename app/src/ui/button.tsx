@@ -9,7 +9,7 @@ import { Touchable } from './touchable';
 const APPEARANCES = {
   primary: { background: 'brand', foreground: 'onBrand' },
   secondary: { background: 'brandSurface', foreground: 'brand' },
-  danger: { background: 'dangerBand', foreground: 'onBand' },
+  danger: { background: 'dangerHeader', foreground: 'onHeader' },
   link: { background: 'surface', foreground: 'brand' },
 } as const;
 
@@ -72,7 +72,7 @@ export function IconButton({
   icon,
   label,
   onPress,
-  color = 'onBand',
+  color = 'onHeader',
   isDisabled,
   badgeCount = 0,
 }: IconButtonProps) {
@@ -86,8 +86,8 @@ export function IconButton({
     >
       <Icon icon={icon} color={color} size={24} />
       {badgeCount > 0 && (
-        <View aria-hidden style={[styles.badge, { backgroundColor: colors.onBand }]}>
-          <Text variant="caption" color="band" isCentered allowFontScaling={false}>
+        <View aria-hidden style={[styles.badge, { backgroundColor: colors.onHeader }]}>
+          <Text variant="caption" color="header" isCentered allowFontScaling={false}>
             {badgeCount > 9 ? '9+' : badgeCount}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { ArrowLeftIcon } from './icons';
@@ -17,9 +17,9 @@ interface Props {
   hasBackButton?: boolean;
   /** Icon buttons at the end of the app bar. */
   actions?: ReactNode;
-  /** Shown on the band, above the sheet. It scrolls with the content. */
+  /** Shown on the header, above the sheet. It scrolls with the content. */
   hero?: ReactNode;
-  bandColor?: ColorName;
+  headerColor?: ColorName;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** The children scroll by themselves, as a list does. */
@@ -33,14 +33,14 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-/** The frame of every screen: the band, the sheet over it, and the footer with the main action. */
+/** The frame of every screen: the header, the sheet over it, and the footer with the main action. */
 export function Screen({
   title,
   children,
   hasBackButton = true,
   actions,
   hero,
-  bandColor = 'band',
+  headerColor = 'header',
   footer,
   hasOwnScrolling,
   onRefresh,
@@ -53,18 +53,19 @@ export function Screen({
   const surfaceStyle = { backgroundColor: colors.surface };
 
   return (
-    // Edge to edge, Android does not resize the window for the keyboard, which covers the bottom inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.fill, surfaceStyle]}
-    >
-      <View style={[styles.fill, { backgroundColor: colors[bandColor], paddingTop: insets.top }]}>
+    <View style={[styles.fill, surfaceStyle]}>
+      <View style={[styles.fill, { backgroundColor: colors[headerColor], paddingTop: insets.top }]}>
         <View style={[styles.appBar, !hasBackButton && styles.appBarWithoutBack]}>
           {hasBackButton && (
             <IconButton icon={ArrowLeftIcon} label={t('common.back')} onPress={navigateBack} />
           )}
-          <Text role="heading" variant="title" color="onBand" numberOfLines={2} style={styles.fill}>
+          <Text
+            role="heading"
+            variant="title"
+            color="onHeader"
+            numberOfLines={2}
+            style={styles.fill}
+          >
             {title}
           </Text>
           {actions}
@@ -87,7 +88,7 @@ export function Screen({
       </View>
       {footer && <View style={[styles.footer, { borderColor: colors.divider }]}>{footer}</View>}
       <View style={{ height: insets.bottom }} />
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -30,6 +30,7 @@ export function TextField({
   leading,
   trailing,
   action,
+  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
@@ -67,7 +68,10 @@ export function TextField({
               placeholderTextColor={colors.textMuted}
               cursorColor={colors.brand}
               onFocus={() => setIsFocused(true)}
-              onBlur={() => setIsFocused(false)}
+              onBlur={(event) => {
+                setIsFocused(false);
+                onBlur?.(event);
+              }}
               style={[
                 styles.input,
                 isCompact ? styles.compactInput : styles.labelledInput,
@@ -88,15 +92,11 @@ export function TextField({
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }) {
   if (!error && !hint) return null;
   return (
-    <Text
-      role={error ? 'alert' : undefined}
-      aria-live="polite"
-      variant="small"
-      color={error ? 'danger' : 'textMuted'}
-      style={styles.message}
-    >
-      {error ?? hint}
-    </Text>
+    <View role={error ? 'alert' : undefined} aria-live="polite">
+      <Text variant="small" color={error ? 'danger' : 'textMuted'} style={styles.message}>
+        {error ?? hint}
+      </Text>
+    </View>
   );
 }
 

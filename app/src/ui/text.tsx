@@ -9,7 +9,7 @@ interface Props extends TextProps {
 
 /** Large type is already legible, and at twice its size an amount would not fit on one line. */
 const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
-  figure: 1,
+  display: 1,
   headline: 1.4,
   title: 1.7,
 };

@@ -6,7 +6,7 @@ export const RADIUS = { field: 14, sheet: 20, pill: 999 };
 export const TOUCH_TARGET = 48;
 
 export const TYPOGRAPHY = StyleSheet.create({
-  figure: { fontSize: 40, lineHeight: 48, fontWeight: '700' },
+  display: { fontSize: 40, lineHeight: 48, fontWeight: '700' },
   headline: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
@@ -17,13 +17,13 @@ export const TYPOGRAPHY = StyleSheet.create({
 });
 
 export const LIGHT_COLORS = {
-  band: '#4B22C9',
-  successBand: '#0A6E3F',
-  warningBand: '#855200',
-  dangerBand: '#B3261E',
-  onBand: '#FFFFFF',
-  onBandMuted: '#E6E2EF',
-  onBandStale: '#C4C2CC',
+  header: '#4B22C9',
+  successHeader: '#0A6E3F',
+  warningHeader: '#855200',
+  dangerHeader: '#B3261E',
+  onHeader: '#FFFFFF',
+  onHeaderMuted: '#E6E2EF',
+  onHeaderStale: '#C4C2CC',
   brand: '#4B22C9',
   onBrand: '#FFFFFF',
   brandSurface: '#EFEAFF',
@@ -49,10 +49,10 @@ export type Tone = 'brand' | 'success' | 'warning' | 'danger';
 
 const DARK_COLORS: typeof LIGHT_COLORS = {
   ...LIGHT_COLORS,
-  band: '#2E1A78',
-  successBand: '#0B4D2E',
-  warningBand: '#5C3A04',
-  dangerBand: '#7D1D17',
+  header: '#2E1A78',
+  successHeader: '#0B4D2E',
+  warningHeader: '#5C3A04',
+  dangerHeader: '#7D1D17',
   brand: '#B9A6FF',
   onBrand: '#1D0B5C',
   brandSurface: '#2A2247',

@@ -9,6 +9,7 @@ export function ToastHost() {
   return (
     <Toaster
       position="top-center"
+      visibleToasts={2}
       duration={TOAST_DURATION_MS}
       toastOptions={{
         style: {

@@ -12,7 +12,7 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
 
   return (
     <RefreshControl
-      colors={[colors.band]}
+      colors={[colors.header]}
       // Offline, the refresh stays pending until the server answers again.
       refreshing={isRefreshing && isOnline}
       onRefresh={() => {

@@ -30,6 +30,10 @@ export const SaleSchema = v.object({
   failure_code: v.nullable(v.picklist(FAILURE_CODES)),
   failure_reason: v.nullable(v.string()),
   reversal_reason: v.nullable(v.string()),
+  late_status: v.pipe(
+    v.nullable(v.picklist(['uncharged', 'charged'])),
+    v.description('Set if the gateway confirmed the sale after it had failed.'),
+  ),
   created_at: TimestampSchema,
   confirmed_at: v.nullable(TimestampSchema),
 });

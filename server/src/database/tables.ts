@@ -56,7 +56,10 @@ export interface Tables {
     created_at: Generated<Timestamp>;
     mail_due_at: Timestamp | null;
   };
-  transactions: Sale & { failed_at: Timestamp | null; reversed_at: Timestamp | null };
+  transactions: Omit<Sale, 'late_status'> & {
+    failed_at: Timestamp | null;
+    reversed_at: Timestamp | null;
+  };
   receipts: { transaction_id: string; number: string; store_name: string; rendered_text: string };
   gateway_attempts: { store_id: string; transaction_id: string; is_submitted: boolean };
   late_confirmations: {

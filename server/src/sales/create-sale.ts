@@ -8,7 +8,7 @@ import type { Session } from '../accounts/sessions';
 import type { Context } from '../context';
 import { ProblemError, requireValid } from '../http/problem';
 import { findProduct, type Order } from './catalog-check';
-import { getIssuer, SALE_COLUMNS } from './sale';
+import { getIssuer, selectSales } from './sale';
 import { insertSale } from './insert-sale';
 import { submitSale } from './submit-sale';
 
@@ -70,11 +70,7 @@ async function findFirstSale(
   session: Session,
   order: Order,
 ): Promise<Sale | undefined> {
-  const sale = await db
-    .selectFrom('transactions')
-    .select(SALE_COLUMNS)
-    .where('client_ref', '=', order.client_ref)
-    .executeTakeFirst();
+  const sale = await selectSales(db).where('client_ref', '=', order.client_ref).executeTakeFirst();
   if (!sale) return undefined;
 
   const fields = Object.keys(order) as (keyof Order)[];

@@ -13,6 +13,7 @@ const PENDING_STATE = {
   failure_code: null,
   failure_reason: null,
   reversal_reason: null,
+  late_status: null,
   confirmed_at: null,
 } as const;
 

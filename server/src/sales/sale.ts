@@ -1,11 +1,14 @@
 import { SaleSchema, type Receipt, type Sale } from '@pos/contract/schemas/sales';
+import { sql } from 'kysely';
+import * as v from 'valibot';
 import type { Session } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Database } from '../database/database';
 import { ProblemError } from '../http/problem';
 import { renderReceipt, type ReceiptIssuer } from './receipt';
 
-export const SALE_COLUMNS = Object.keys(SaleSchema.entries) as (keyof Sale)[];
+const STORED_COLUMNS = v.keyof(v.omit(SaleSchema, ['late_status'])).options;
+const LATE_STATUS = 'case when failed_at is not null then get_late_status(transactions.id) end';
 
 export interface ProductCodes {
   operator_code: string;
@@ -21,16 +24,24 @@ interface SaleWithStoreRow extends Sale, ProductCodes {
 const FIND_SALE_WITH_STORE = {
   name: 'find_sale_with_store',
   text: `
-    select ${SALE_COLUMNS.map((column) => `sale.${column}`).join(', ')},
+    select ${STORED_COLUMNS.map((column) => `transactions.${column}`).join(', ')},
+      ${LATE_STATUS} as late_status,
       operator_code, package_code, stores.name as store_name, terminal_id,
       (select version from catalog_version where is_singleton) as catalog_version
-    from transactions as sale join stores on stores.id = store_id
+    from transactions join stores on stores.id = store_id
     where client_ref = $1`,
 };
 
+export function selectSales(db: Database) {
+  return db
+    .selectFrom('transactions')
+    .select(STORED_COLUMNS)
+    .select(sql.raw<Sale['late_status']>(LATE_STATUS).as('late_status'));
+}
+
 /** The start of every query for sales on behalf of a store. */
 export function selectStoreSales(db: Database, storeId: string) {
-  return db.selectFrom('transactions').select(SALE_COLUMNS).where('store_id', '=', storeId);
+  return selectSales(db).where('store_id', '=', storeId);
 }
 
 export function getSale(db: Database, storeId: string, saleId: string): Promise<Sale> {

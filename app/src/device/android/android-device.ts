@@ -8,7 +8,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { printAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Linking, Share } from 'react-native';
+import { BackHandler, Linking, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { Device } from '../device';
 import { BarcodeScanner } from './barcode-scanner';
@@ -38,6 +38,11 @@ export const androidDevice: Device = {
   openUrl: (url) => Linking.openURL(url),
   shareText: (message) => Share.share({ message }),
   printHtml: (html) => printAsync({ html, ...ROLL_PAGE_SIZE }),
+
+  blockBackButton() {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  },
 
   subscribeToNetworkChanges(onChange) {
     const subscription = addNetworkStateListener(onChange);

@@ -47,11 +47,11 @@ export function AccessForm<Values extends { terminalId: string }>({
       hero={
         <View style={headline ? styles.welcome : undefined}>
           {!!headline && (
-            <Text variant="headline" color="onBand">
+            <Text variant="headline" color="onHeader">
               {headline}
             </Text>
           )}
-          <Text color="onBandMuted">{introduction}</Text>
+          <Text color="onHeaderMuted">{introduction}</Text>
         </View>
       }
       footer={

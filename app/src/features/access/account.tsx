@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { parseResponse } from '../../api/client';
 import type { SessionState } from '../../api/session';
 import { createFormatters, type Formatters } from '../../i18n/format';
+import { useToday } from '../../i18n/use-today';
 import { useServices, type Services } from '../../services';
 
 const AccountContext = createContext<(Account & { formatters: Formatters }) | null>(null);
@@ -34,9 +35,10 @@ export function refreshAccount(services: Services): void {
 export function AccountProvider({ account, children }: { account: Account; children: ReactNode }) {
   const { language } = useTranslation().i18n;
   const { locale, currency, time_zone } = account.deployment;
+  const today = useToday(time_zone);
   const formatters = useMemo(
-    () => createFormatters(language, { locale, currency, time_zone }),
-    [language, locale, currency, time_zone],
+    () => createFormatters(language, { locale, currency, time_zone }, today),
+    [language, locale, currency, time_zone, today],
   );
   const value = useMemo(() => ({ ...account, formatters }), [account, formatters]);
   return <AccountContext value={value}>{children}</AccountContext>;

@@ -10,6 +10,6 @@ export function useSignOut(): () => Promise<void> {
       .catch(() => undefined);
     await session.clearSession();
     // A sale with an unknown outcome stays, so that it is looked up after the next sign-in.
-    removeSentSales(sentSales, (sentSale) => sentSale.isAccepted);
+    removeSentSales(sentSales, (sentSale) => sentSale.status !== 'unknown');
   };
 }

@@ -13,7 +13,7 @@ export function Monogram({ name, size = 40 }: { name: string; size?: number }) {
 
   return (
     <View aria-hidden style={[styles.monogram, { width: size, height: size, backgroundColor }]}>
-      <Text variant={size < 36 ? 'caption' : 'strong'} color="onBand" allowFontScaling={false}>
+      <Text variant={size < 36 ? 'caption' : 'strong'} color="onHeader" allowFontScaling={false}>
         {initials.toUpperCase()}
       </Text>
     </View>

@@ -51,7 +51,7 @@ function OperatorBalance({ operator }: { operator: Operator }) {
       <Text color="textMuted" isCentered>
         {t('operatorBalance.availableAt', { operator: operator.name })}
       </Text>
-      <Text variant="figure">{formatMoney(query.data.amount)}</Text>
+      <Text variant="display">{formatMoney(query.data.amount)}</Text>
       <Text variant="small" color="textMuted">
         {t('balance.updatedAt', { time: formatRecentTime(query.data.checked_at) })}
       </Text>

@@ -19,11 +19,14 @@ interface Props {
 
 /** With more operators than this, a search box narrows them down to as many tiles. */
 const MAX_TILE_COUNT = 8;
+/** Too long for a quarter of a narrow screen. */
+const LONG_WORD = /\S{10}/;
 
 export function OperatorPicker({ label, operators, selectedId, onSelect, error }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const columnCount = useHasLargeText() ? 2 : Math.min(operators.length, 4);
+  const needsWideTiles = useHasLargeText() || operators.some(({ name }) => LONG_WORD.test(name));
+  const columnCount = Math.min(operators.length, needsWideTiles ? 2 : 4);
   const [search, setSearch] = useState('');
   const matches = operators
     .filter(({ name }) => foldText(name).includes(foldText(search)))

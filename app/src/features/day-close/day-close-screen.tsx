@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services';
 import { Button, ButtonRow, IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chip';
-import { Figures } from '../../ui/figures';
+import { StatCards } from '../../ui/stat-cards';
 import {
   ChevronLeftIcon,
   ChevronRightIcon,
@@ -21,17 +21,17 @@ import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/theme';
 import { useAction } from '../../ui/use-action';
 import { useFormatters } from '../access/account';
-import { renderSlipHtml, renderSlipText } from '../receipt/slip';
+import { renderDocumentHtml, renderDocumentText } from '../receipt/print-document';
 import { DailyChart } from './daily-chart';
 import { getPeriod, PERIOD_UNITS, type PeriodUnit } from './periods';
 import { useCsvExport, useSummaryQuery } from './queries';
-import { useDayCloseSlip } from './use-day-close-slip';
+import { useDayCloseDocument } from './use-day-close-document';
 
 export function DayCloseScreen() {
   const { t } = useTranslation();
-  const { getToday, formatMoney, formatPeriod } = useFormatters();
+  const { today, formatMoney, formatPeriod } = useFormatters();
   const [unit, setUnit] = useState<PeriodUnit>('day');
-  const [date, setDate] = useState(getToday);
+  const [date, setDate] = useState(today);
   const period = getPeriod(unit, date);
   const summaryQuery = useSummaryQuery(period);
   const summary = summaryQuery.data;
@@ -44,20 +44,20 @@ export function DayCloseScreen() {
           label={t('dayClose.previous')}
           onPress={() => setDate(addDays(period.from, -1))}
         />
-        <Text variant="strong" color="onBand" isCentered style={styles.periodLabel}>
+        <Text variant="strong" color="onHeader" isCentered style={styles.periodLabel}>
           {formatPeriod(period)}
         </Text>
         <IconButton
           icon={ChevronRightIcon}
           label={t('dayClose.next')}
-          isDisabled={period.to >= getToday()}
+          isDisabled={period.to >= today}
           onPress={() => setDate(addDays(period.to, 1))}
         />
       </View>
-      <Text variant="figure" color="onBand" isCentered>
+      <Text variant="display" color="onHeader" isCentered>
         {summary ? formatMoney(summary.confirmed.amount) : '—'}
       </Text>
-      <Text color="onBandMuted" isCentered>
+      <Text color="onHeaderMuted" isCentered>
         {t('dayClose.cashTaken')}
       </Text>
     </>
@@ -92,20 +92,20 @@ function SummaryDetails({ summary }: { summary: Summary }) {
   const { device } = useServices();
   const { formatMoney } = useFormatters();
   const { confirmed } = summary;
-  const slip = useDayCloseSlip(summary);
+  const printDocument = useDayCloseDocument(summary);
   const csvExport = useCsvExport(summary);
-  const print = useAction(() => device.printHtml(renderSlipHtml(slip)));
+  const print = useAction(() => device.printHtml(renderDocumentHtml(printDocument)));
 
   return (
     <>
-      <Figures
-        figures={[
+      <StatCards
+        stats={[
           { label: t('dayClose.commissionEarned'), value: formatMoney(confirmed.commission) },
           { label: t('dayClose.confirmedSales'), value: `${confirmed.count}` },
         ]}
       />
       <DailyChart period={summary} />
-      {slip.sections.map(
+      {printDocument.sections.map(
         ({ heading, lines }) =>
           !!heading && <DetailList key={heading} heading={heading} details={lines} />,
       )}
@@ -131,8 +131,8 @@ function SummaryDetails({ summary }: { summary: Summary }) {
 function ShareButton({ summary }: { summary: Summary }) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const slip = useDayCloseSlip(summary);
-  const share = useAction(() => device.shareText(renderSlipText(slip)));
+  const printDocument = useDayCloseDocument(summary);
+  const share = useAction(() => device.shareText(renderDocumentText(printDocument)));
   return <Button icon={ShareIcon} label={t('dayClose.share')} onPress={share.mutate} />;
 }
 

@@ -19,8 +19,7 @@ interface Props {
 
 export function FilterChips({ filter, onChange }: Props) {
   const { t } = useTranslation();
-  const { getToday, formatPeriod } = useFormatters();
-  const today = getToday();
+  const { today, formatPeriod } = useFormatters();
   const period = { from: filter.from ?? today, to: filter.to ?? today };
 
   return (
@@ -116,10 +115,10 @@ interface CalendarRowsProps {
 function CalendarRows({ period, isSet, onChange }: CalendarRowsProps) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const { getToday, formatDate } = useFormatters();
+  const { today, formatDate } = useFormatters();
 
   async function pickBound(bound: keyof Period) {
-    const date = await device.pickDate({ initial: period[bound], max: getToday() });
+    const date = await device.pickDate({ initial: period[bound], max: today });
     if (!date) return;
     const newPeriod: Period = { ...period, [bound]: date };
     onChange(newPeriod.from <= newPeriod.to ? newPeriod : { from: date, to: date });

@@ -6,10 +6,10 @@ import { IconButton } from '../../ui/button';
 import * as icons from '../../ui/icons';
 import { Screen } from '../../ui/screen';
 import { useAccount } from '../access/account';
-import { BalanceFigure } from '../balance/balance-figure';
+import { BalanceSummary } from '../balance/balance-summary';
 import { LowBalanceBanner } from '../balance/low-balance-banner';
 import { useNotificationsQuery } from '../notifications/queries';
-import { PendingSales } from './pending-sales';
+import { OpenSales } from './open-sales';
 import { Tile, TileGrid } from './tile';
 
 export function HomeScreen() {
@@ -32,7 +32,7 @@ export function HomeScreen() {
           />
         </>
       }
-      hero={<BalanceFigure onRefresh={refreshAll} />}
+      hero={<BalanceSummary onRefresh={refreshAll} />}
       onRefresh={refreshAll}
     >
       {device.isRooted() && (
@@ -63,7 +63,7 @@ export function HomeScreen() {
           href="/sell/payment"
         />
       </TileGrid>
-      <PendingSales />
+      <OpenSales />
       <LowBalanceBanner />
       <AnnouncementBanner />
       <TileGrid>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useConnectivityProbe } from '../../api/connectivity';
 import type { SessionState } from '../../api/session';
+import { KeyboardInset } from '../../ui/keyboard-inset';
 import { ColorsContext, useSystemColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast-host';
 import { useSessionState } from '../access/account';
@@ -27,22 +28,24 @@ export function RootLayout() {
       <GestureHandlerRootView style={styles.root}>
         <StatusBar style="light" />
         <ActivityTracker>
-          <Stack screenOptions={SCREEN_OPTIONS}>
-            <Stack.Protected guard={accessLevel === 'active'}>
-              <Stack.Screen name="(store)" />
-            </Stack.Protected>
-            <Stack.Protected guard={accessLevel === 'signedOut'}>
-              <Stack.Screen name="sign-in" />
-              <Stack.Screen name="register" />
-              <Stack.Screen name="forgot-pin" />
-            </Stack.Protected>
-            <Stack.Protected guard={accessLevel === 'pending'}>
-              <Stack.Screen name="pending" />
-            </Stack.Protected>
-            <Stack.Protected guard={accessLevel === 'disabled'}>
-              <Stack.Screen name="disabled" />
-            </Stack.Protected>
-          </Stack>
+          <KeyboardInset>
+            <Stack screenOptions={SCREEN_OPTIONS}>
+              <Stack.Protected guard={accessLevel === 'active'}>
+                <Stack.Screen name="(store)" />
+              </Stack.Protected>
+              <Stack.Protected guard={accessLevel === 'signedOut'}>
+                <Stack.Screen name="sign-in" />
+                <Stack.Screen name="register" />
+                <Stack.Screen name="forgot-pin" />
+              </Stack.Protected>
+              <Stack.Protected guard={accessLevel === 'pending'}>
+                <Stack.Screen name="pending" />
+              </Stack.Protected>
+              <Stack.Protected guard={accessLevel === 'disabled'}>
+                <Stack.Screen name="disabled" />
+              </Stack.Protected>
+            </Stack>
+          </KeyboardInset>
         </ActivityTracker>
         <ToastHost />
       </GestureHandlerRootView>

@@ -7,7 +7,6 @@ import { AccountProvider, useSessionState } from '../access/account';
 import { getCatalogQuery } from '../catalog/queries';
 import { useNotificationTaps, usePushChannel } from '../notifications/push';
 import { getHistoryQuery } from '../sales/queries';
-import { SaleDraftProvider } from '../sell/sale-draft';
 import { SentSalesWatcher } from '../sell/sent-sales-watcher';
 import { SCREEN_OPTIONS } from './screen-options';
 
@@ -22,10 +21,8 @@ export function StoreLayout() {
   if (!account) return null;
   return (
     <AccountProvider account={account}>
-      <SaleDraftProvider>
-        <Stack screenOptions={SCREEN_OPTIONS} />
-        <SentSalesWatcher />
-      </SaleDraftProvider>
+      <Stack screenOptions={SCREEN_OPTIONS} />
+      <SentSalesWatcher />
     </AccountProvider>
   );
 }

@@ -16,6 +16,8 @@ export function useNotificationsQuery() {
         api.GET('/v1/notifications', { params: { query: { cursor } } }),
       ),
     isPersisted: true,
+    // The push channel invalidates this list when it changes.
+    staleTime: 60_000,
   });
 }
 

@@ -1,32 +1,22 @@
-import { ReceiptSchema, type Receipt } from '@pos/contract/schemas/sales';
-import { useQuery } from '@tanstack/react-query';
+import type { Receipt } from '@pos/contract/schemas/sales';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { parseResponse } from '../../api/client';
 import { useServices } from '../../services';
 import { Button, ButtonRow } from '../../ui/button';
 import { ImageIcon, MessageSquareTextIcon, PrinterIcon } from '../../ui/icons';
 import { FallbackScreen, Screen } from '../../ui/screen';
 import { RADIUS, useColors } from '../../ui/theme';
 import { useAction } from '../../ui/use-action';
-import { SALE_KEYS } from '../sales/sale-cache';
-import { ReceiptPaper } from './receipt-paper';
-import { renderSlipHtml, type Slip } from './slip';
+import { useReceiptQuery } from './queries';
+import { ReceiptView } from './receipt-view';
+import { renderDocumentHtml, type PrintDocument } from './print-document';
 
 export function ReceiptScreen() {
   const { t } = useTranslation();
-  const { api } = useServices();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const receiptQuery = useQuery({
-    queryKey: [...SALE_KEYS.detail(id), 'receipt'],
-    queryFn: () =>
-      parseResponse(
-        ReceiptSchema,
-        api.GET('/v1/transactions/{id}/receipt', { params: { path: { id } } }),
-      ),
-  });
+  const receiptQuery = useReceiptQuery(id);
   if (!receiptQuery.data) return <FallbackScreen title={t('receipt.title')} query={receiptQuery} />;
   return <LoadedReceipt receipt={receiptQuery.data} />;
 }
@@ -35,11 +25,11 @@ function LoadedReceipt({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();
   const { device } = useServices();
   const colors = useColors();
-  const paperRef = useRef<View>(null);
+  const receiptRef = useRef<View>(null);
 
-  const shareImage = useAction(() => device.shareViewAsImage(paperRef));
+  const shareImage = useAction(() => device.shareViewAsImage(receiptRef));
   const shareText = useAction(() => device.shareText(receipt.rendered_text));
-  const print = useAction(() => device.printHtml(renderSlipHtml(toSlip(receipt))));
+  const print = useAction(() => device.printHtml(renderDocumentHtml(toPrintDocument(receipt))));
 
   return (
     <Screen
@@ -54,7 +44,7 @@ function LoadedReceipt({ receipt }: { receipt: Receipt }) {
       }
     >
       <View style={[styles.frame, { borderColor: colors.divider }]}>
-        <ReceiptPaper ref={paperRef} receipt={receipt} />
+        <ReceiptView ref={receiptRef} receipt={receipt} />
       </View>
       <ButtonRow>
         <Button
@@ -74,11 +64,11 @@ function LoadedReceipt({ receipt }: { receipt: Receipt }) {
   );
 }
 
-function toSlip(receipt: Receipt): Slip {
+function toPrintDocument(receipt: Receipt): PrintDocument {
   return {
     title: receipt.store_name,
     subtitle: receipt.status_label,
-    figure: receipt.formatted_amount,
+    amount: receipt.formatted_amount,
     sections: [{ heading: `#${receipt.number}`, lines: receipt.lines }],
   };
 }

@@ -17,3 +17,8 @@ export function describeReason(t: TFunction, sale: Sale): string | null {
   if (sale.failure_code === 'timed_out') return t('sale.timedOut');
   return sale.failure_reason ?? sale.reversal_reason;
 }
+
+/** A sale that failed and was not delivered later. */
+export function isCorrectable(sale: Sale): boolean {
+  return sale.status === 'failed' && !sale.late_status;
+}

@@ -14,6 +14,7 @@ import { useFormatters } from '../access/account';
 import { useSellAgain } from '../sell/use-sell-again';
 import { useSaleQuery } from './queries';
 import { storeSale } from './sale-cache';
+import { isCorrectable } from './sale-description';
 import { SaleHero } from './sale-hero';
 import { SaleOutcomeBanner } from './sale-outcome-banner';
 import { STATUS_APPEARANCES } from './sale-status';
@@ -29,7 +30,7 @@ export function SaleDetailScreen() {
   return (
     <Screen
       title={t('sale.detailTitle')}
-      bandColor={STATUS_APPEARANCES[sale.status].band}
+      headerColor={STATUS_APPEARANCES[sale.status].header}
       hero={<SaleHero order={sale} status={sale.status} />}
       footer={
         sale.status === 'pending' ? <CheckStatusButton id={id} /> : <SettledActions sale={sale} />
@@ -79,10 +80,14 @@ function CheckStatusButton({ id }: { id: string }) {
 
 function SettledActions({ sale }: { sale: Sale }) {
   const { t } = useTranslation();
-  const { repeatOrder } = useSellAgain();
+  const { editOrder, repeatOrder } = useSellAgain();
   return (
     <ButtonRow>
-      <Button variant="secondary" label={t('sale.sellAgain')} onPress={() => repeatOrder(sale)} />
+      {isCorrectable(sale) ? (
+        <Button variant="secondary" label={t('result.correct')} onPress={() => editOrder(sale)} />
+      ) : (
+        <Button variant="secondary" label={t('sale.sellAgain')} onPress={() => repeatOrder(sale)} />
+      )}
       <Button label={t('receipt.title')} onPress={() => router.push(`/receipt/${sale.id}`)} />
     </ButtonRow>
   );

@@ -7,7 +7,7 @@ import { useFormatters } from '../access/account';
 import { describeProduct, type Order } from './sale-description';
 import { STATUS_APPEARANCES, type DisplayStatus } from './sale-status';
 
-/** The amount and number of a sale, on the band, large enough to show across the counter. */
+/** The amount and number of a sale, on the header, large enough to show across the counter. */
 export function SaleHero({ order, status }: { order: Order; status?: DisplayStatus }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -15,26 +15,26 @@ export function SaleHero({ order, status }: { order: Order; status?: DisplayStat
   return (
     <View style={styles.hero}>
       {status && (
-        <View style={styles.status}>
+        <View accessible role="status" aria-live="assertive" style={styles.status}>
           <View style={styles.statusIcon}>
             {status === 'pending' ? (
-              <ActivityIndicator aria-hidden size={44} color={colors.onBand} />
+              <ActivityIndicator aria-hidden size={44} color={colors.onHeader} />
             ) : (
-              <Icon icon={STATUS_APPEARANCES[status].icon} color="onBand" size={56} />
+              <Icon icon={STATUS_APPEARANCES[status].icon} color="onHeader" size={56} />
             )}
           </View>
-          <Text role="status" aria-live="assertive" variant="title" color="onBand" isCentered>
+          <Text variant="title" color="onHeader" isCentered>
             {t(`sale.statuses.${status}`)}
           </Text>
         </View>
       )}
-      <Text variant="figure" color="onBand">
+      <Text variant="display" color="onHeader">
         {formatMoney(order.amount)}
       </Text>
-      <Text variant="headline" color="onBand" isCentered selectable>
+      <Text variant="headline" color="onHeader" isCentered selectable>
         {formatTarget(order)}
       </Text>
-      <Text color="onBandMuted" isCentered>
+      <Text color="onHeaderMuted" isCentered>
         {describeProduct(t, order)}
       </Text>
     </View>

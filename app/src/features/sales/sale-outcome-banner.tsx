@@ -10,6 +10,12 @@ export function SaleOutcomeBanner({ sale }: { sale: Sale }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   if (sale.status === 'confirmed') return null;
+  if (sale.late_status) {
+    const message = t(`sale.lateStatuses.${sale.late_status}`, {
+      amount: formatMoney(sale.amount),
+    });
+    return <Banner tone="warning" title={t('sale.deliveredLate')} message={message} />;
+  }
   if (sale.status === 'pending') {
     return (
       <Banner

@@ -16,11 +16,11 @@ import { SPACE } from '../../ui/theme';
 export type DisplayStatus = SaleStatus | 'unknown';
 
 export const STATUS_APPEARANCES = {
-  unknown: { icon: CircleQuestionMarkIcon, color: 'warning', band: 'warningBand' },
-  pending: { icon: ClockIcon, color: 'warning', band: 'band' },
-  confirmed: { icon: CircleCheckIcon, color: 'success', band: 'successBand' },
-  failed: { icon: CircleXIcon, color: 'danger', band: 'dangerBand' },
-  reversed: { icon: UndoIcon, color: 'textMuted', band: 'band' },
+  unknown: { icon: CircleQuestionMarkIcon, color: 'warning', header: 'warningHeader' },
+  pending: { icon: ClockIcon, color: 'warning', header: 'header' },
+  confirmed: { icon: CircleCheckIcon, color: 'success', header: 'successHeader' },
+  failed: { icon: CircleXIcon, color: 'danger', header: 'dangerHeader' },
+  reversed: { icon: UndoIcon, color: 'textMuted', header: 'header' },
 } as const;
 
 export function StatusBadge({ status }: { status: DisplayStatus }) {

@@ -9,7 +9,7 @@ import { usePinForm } from '../../forms/use-schema-form';
 import { useServices } from '../../services';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Figures } from '../../ui/figures';
+import { StatCards } from '../../ui/stat-cards';
 import { Screen } from '../../ui/screen';
 import { ErrorBanner } from '../../ui/states';
 import { useFormatters } from '../access/account';
@@ -20,13 +20,13 @@ import { BillDetailList } from './bill-detail-list';
 import { DuplicateWarning } from './duplicate-warning';
 import { useDuplicatesQuery } from './queries';
 import { RootedScreen } from './rooted-screen';
-import { useSaleDraft, type Confirmation } from './sale-draft';
+import type { Confirmation } from './sale-draft';
 import { useSendSale } from './use-send-sale';
 
 export function ConfirmScreen() {
   const { t } = useTranslation();
-  const { device } = useServices();
-  const [confirmation] = useState(useSaleDraft().getConfirmation());
+  const { device, saleDraft } = useServices();
+  const [confirmation] = useState(saleDraft.getState().confirmation);
   if (!confirmation) return <Redirect href="/" />;
   if (device.isRooted()) return <RootedScreen title={t('confirm.title')} />;
   return <ConfirmForm {...confirmation} />;
@@ -37,7 +37,9 @@ function ConfirmForm({ order, bill }: Confirmation) {
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
   const form = usePinForm();
-  const { sendSale, isSending, error } = useSendSale(order, () => form.setValue('pin', ''));
+  const { sendSale, sellInAdditionTo, isSending, error } = useSendSale(order, () =>
+    form.setValue('pin', ''),
+  );
   const { fieldErrors, formError } = useRequestErrors(error, { wrong_pin: 'pin', locked: 'pin' });
 
   const operator = useCatalogQuery().data?.operators.find(({ id }) => id === order.operator_id);
@@ -50,17 +52,17 @@ function ConfirmForm({ order, bill }: Confirmation) {
   const [isDuplicateAccepted, setIsDuplicateAccepted] = useState(false);
   const duplicate = isDuplicateAccepted ? undefined : duplicatesQuery.data?.items[0];
 
+  function acceptDuplicate() {
+    setIsDuplicateAccepted(true);
+    sellInAdditionTo(duplicatesQuery.data?.items ?? []);
+  }
+
   const isBlocked = !isOnline || isUnaffordable || !!duplicate;
-  const canSend = !isBlocked && !duplicatesQuery.isPending;
-  const submitForm = form.handleSubmit(({ pin }) => canSend && sendSale(pin));
+  const isBusy = isSending || duplicatesQuery.isLoading;
+  const submitForm = form.handleSubmit(({ pin }) => !isBusy && sendSale(pin));
 
   const sendButton = (
-    <Button
-      label={t('confirm.send')}
-      isDisabled={!canSend}
-      isBusy={isSending}
-      onPress={submitForm}
-    />
+    <Button label={t('confirm.send')} isDisabled={isBlocked} isBusy={isBusy} onPress={submitForm} />
   );
 
   return (
@@ -95,14 +97,12 @@ function ConfirmForm({ order, bill }: Confirmation) {
       ) : (
         <ErrorBanner error={formError} />
       )}
-      {duplicate && (
-        <DuplicateWarning sale={duplicate} onAccept={() => setIsDuplicateAccepted(true)} />
-      )}
+      {duplicate && <DuplicateWarning sale={duplicate} onAccept={acceptDuplicate} />}
       {duplicatesQuery.isError && (
         <Banner tone="warning" title={t('confirm.duplicateCheckFailed')} />
       )}
-      <Figures
-        figures={[
+      <StatCards
+        stats={[
           { label: t('sale.commission'), value: commission && formatMoney(commission) },
           { label: t('confirm.balanceAfter'), value: balanceAfter && formatMoney(balanceAfter) },
         ]}

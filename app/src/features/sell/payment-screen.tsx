@@ -26,12 +26,12 @@ export function PaymentScreen() {
   function enterCode(code: string) {
     setIsScanning(false);
     lookup.reset();
-    applyBarcode(code);
+    if (code.trim() !== '') applyBarcode(code);
   }
   const paste = useAction(async () => enterCode(await device.readClipboard()));
 
   function handleReferenceChange(text: string) {
-    const isPasted = Math.abs(text.length - target.length) > 1 && text.trim() !== '';
+    const isPasted = Math.abs(text.length - target.length) > 1;
     if (isPasted) enterCode(text);
     else lookup.reset();
   }
@@ -60,6 +60,8 @@ export function PaymentScreen() {
         autoCapitalize="characters"
         error={fieldErrors.target}
         onChangeText={handleReferenceChange}
+        // A GS1 code typed by hand, as it is printed under the bars.
+        onBlur={() => target.includes('(') && enterCode(target)}
       />
       {saleForm.operator?.supports_lookup && (
         <Button

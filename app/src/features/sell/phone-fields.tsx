@@ -1,5 +1,5 @@
 import { parsePhone } from '@pos/contract/phone';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,10 +23,14 @@ export function PhoneFields({ saleForm: { form, operator } }: { saleForm: SaleFo
     .map((result) => (result.ok ? result.value : undefined));
 
   const lastSale = useLastSaleQuery(phone).data;
+  const suggestedOperatorId = useRef('');
   useEffect(() => {
-    if (lastSale && !form.getValues('operatorId')) {
-      form.setValue('operatorId', lastSale.operator_id, { shouldValidate: true });
-    }
+    const isPickedByClerk = !['', suggestedOperatorId.current].includes(
+      form.getValues('operatorId'),
+    );
+    if (isPickedByClerk) return;
+    suggestedOperatorId.current = lastSale?.operator_id ?? '';
+    form.setValue('operatorId', suggestedOperatorId.current, { shouldValidate: !!lastSale });
   }, [form, lastSale]);
   const hadOtherOperator = lastSale && operator && lastSale.operator_id !== operator.id;
 

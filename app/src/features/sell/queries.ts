@@ -7,20 +7,18 @@ import { useServices } from '../../services';
 import { fetchSales } from '../sales/queries';
 import { SALE_KEYS, storeSale } from '../sales/sale-cache';
 import type { Order } from '../sales/sale-description';
-import { markAccepted } from './sent-sales';
 
 const MAX_LOOKUP_INTERVAL_MS = 15_000;
 
 /** The ID of the sale with `clientRef`, or null. Null is not final, so the look-up repeats. */
 export function useSaleIdQuery(clientRef: string) {
-  const { api, queryClient, sentSales } = useServices();
+  const { api, queryClient } = useServices();
   return useQuery({
     queryKey: SALE_KEYS.lookup(clientRef),
     async queryFn() {
       const [sale] = (await fetchSales(api, { client_ref: clientRef })).items;
       if (!sale) return null;
       storeSale(queryClient, sale);
-      markAccepted(sentSales, clientRef);
       return sale.id;
     },
     enabled: ({ state }) => !state.data,

@@ -4,12 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
-import { Figures } from '../../ui/figures';
+import { StatCards } from '../../ui/stat-cards';
 import { DetailList } from '../../ui/rows';
 import { FallbackScreen, Screen } from '../../ui/screen';
 import { useFormatters } from '../access/account';
 import { useBalanceQuery } from '../balance/queries';
+import { useReceiptQuery } from '../receipt/queries';
 import { useSaleQuery } from '../sales/queries';
+import { isCorrectable } from '../sales/sale-description';
 import { SaleHero } from '../sales/sale-hero';
 import { SaleOutcomeBanner } from '../sales/sale-outcome-banner';
 import { STATUS_APPEARANCES } from '../sales/sale-status';
@@ -36,7 +38,7 @@ function KnownResult({ saleId }: { saleId: string }) {
   return (
     <Screen
       title={t(isSettled ? 'result.title' : 'result.processing')}
-      bandColor={STATUS_APPEARANCES[sale.status].band}
+      headerColor={STATUS_APPEARANCES[sale.status].header}
       hero={<SaleHero order={sale} status={sale.status} />}
       footer={
         <ButtonRow>
@@ -51,7 +53,7 @@ function KnownResult({ saleId }: { saleId: string }) {
       }
     >
       <SaleOutcomeBanner sale={sale} />
-      {sale.status === 'failed' && (
+      {isCorrectable(sale) && (
         <Button variant="secondary" label={t('result.correct')} onPress={() => editOrder(sale)} />
       )}
       {isSettled && <SettledDetails sale={sale} />}
@@ -62,6 +64,8 @@ function KnownResult({ saleId }: { saleId: string }) {
 function SettledDetails({ sale }: { sale: Sale }) {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormatters();
+  // Fetched now, so that Receipt opens at once, also if the connection drops.
+  useReceiptQuery(sale.id);
   const balanceQuery = useBalanceQuery();
   // The cached balance is the one from before the sale.
   const isBalanceCurrent = balanceQuery.isSuccess && balanceQuery.isFetchedAfterMount;
@@ -69,8 +73,8 @@ function SettledDetails({ sale }: { sale: Sale }) {
   const commission = sale.status === 'confirmed' ? formatMoney(sale.commission) : null;
   return (
     <>
-      <Figures
-        figures={[
+      <StatCards
+        stats={[
           { label: t('sale.commission'), value: commission },
           { label: t('balance.title'), value: balance },
         ]}
@@ -95,7 +99,7 @@ function UnknownResult({ clientRef, isNotFound }: { clientRef: string; isNotFoun
   return (
     <Screen
       title={t('result.title')}
-      bandColor={STATUS_APPEARANCES.unknown.band}
+      headerColor={STATUS_APPEARANCES.unknown.header}
       hero={order && <SaleHero order={order} status="unknown" />}
       footer={<NewSaleButton />}
     >

@@ -10,7 +10,7 @@ import { EmptyState } from '../../ui/states';
 import { OperatorPicker } from '../catalog/operator-picker';
 import { EMPTY_SALE_FORM } from './order-schema';
 import { RootedScreen } from './rooted-screen';
-import type { BillDetails } from './sale-draft';
+import type { KnownBill } from './sale-draft';
 import type { SaleForm } from './use-sale-form';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
   /** Above the operators. */
   header?: ReactNode;
   children: ReactNode;
-  bill?: BillDetails;
+  bill?: KnownBill;
 }
 
 /** The frame of the three sale forms: the operator first, and Continue at the bottom. */

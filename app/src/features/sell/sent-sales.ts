@@ -11,8 +11,8 @@ export interface SentSale {
   storeId: string;
   order: Order;
   sentAt: string;
-  /** False while it is unknown whether the server has the sale. */
-  isAccepted: boolean;
+  /** `unknown` until the server is known to have the sale. `failed` until the clerk has seen that. */
+  status: 'unknown' | 'pending' | 'failed';
 }
 
 export type SentSalesStore = PersistedStore<{ sentSales: SentSale[] }>;
@@ -35,11 +35,15 @@ export function saveSentSale(store: SentSalesStore, sentSale: SentSale): Promise
   return store.saveState({ sentSales: [sentSale, ...others] });
 }
 
-export function markAccepted(store: SentSalesStore, clientRef: string): void {
+export function setSentStatus(
+  store: SentSalesStore,
+  clientRef: string,
+  status: SentSale['status'],
+): void {
   const sentSales = store
     .getState()
     .sentSales.map((sentSale) =>
-      sentSale.clientRef === clientRef ? { ...sentSale, isAccepted: true } : sentSale,
+      sentSale.clientRef === clientRef ? { ...sentSale, status } : sentSale,
     );
   store.setState({ sentSales });
 }
@@ -58,6 +62,7 @@ export function findUnansweredSale(sentSales: SentSale[], order: Order): SentSal
   const fields = ['type', 'operator_id', 'package_id', 'target', 'amount'] as const;
   return sentSales.find(
     (sentSale) =>
-      !sentSale.isAccepted && fields.every((field) => sentSale.order[field] === order[field]),
+      sentSale.status === 'unknown' &&
+      fields.every((field) => sentSale.order[field] === order[field]),
   );
 }

@@ -3,20 +3,13 @@ import { isLessThan, type Money } from '@pos/contract/money';
 import { formatReference } from '@pos/contract/reference';
 import { BillSchema } from '@pos/contract/schemas/catalog';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useStore } from 'zustand';
 import { parseResponse } from '../../api/client';
 import { useServices } from '../../services';
-import type { BillDetails } from './sale-draft';
+import type { KnownBill } from './sale-draft';
 import type { SaleForm } from './use-sale-form';
-
-/** What a barcode or the biller said, and the form values that it was said about. */
-interface KnownBill extends BillDetails {
-  amount: Money | null;
-  target: string;
-  /** Null for a barcode, which holds for whichever biller is picked. */
-  operatorId: string | null;
-}
 
 function isBillOf(bill: KnownBill, operatorId: string, target: string): boolean {
   return bill.target === target && (bill.operatorId ?? operatorId) === operatorId;
@@ -24,16 +17,19 @@ function isBillOf(bill: KnownBill, operatorId: string, target: string): boolean 
 
 /** Fills the payment form from a barcode or from the biller's answer. */
 export function useBill({ form, setValues, openConfirm }: SaleForm) {
-  const { slowApi } = useServices();
-  const [knownBill, setKnownBill] = useState<KnownBill>();
+  const { slowApi, saleDraft } = useServices();
+  const knownBill = useStore(saleDraft, (draft) => draft.knownBill);
+  const setKnownBill = (newBill: KnownBill) => saleDraft.setState({ knownBill: newBill });
   const [operatorId, target] = useWatch({ control: form.control, name: ['operatorId', 'target'] });
   const bill = knownBill && isBillOf(knownBill, operatorId, target) ? knownBill : undefined;
 
   // One bill's amount must not stay in the form when the clerk moves on to another bill.
-  const outdatedAmount = bill ? null : knownBill?.amount;
+  const outdatedBill = bill ? null : knownBill;
   useEffect(() => {
-    if (outdatedAmount === form.getValues('amount')) form.setValue('amount', '');
-  }, [form, outdatedAmount]);
+    if (!outdatedBill) return;
+    if (outdatedBill.amount === form.getValues('amount')) form.setValue('amount', '');
+    saleDraft.setState({ knownBill: null });
+  }, [form, saleDraft, outdatedBill]);
 
   const lookup = useMutation({
     mutationFn: (body: { operator_id: string; reference: string }) =>

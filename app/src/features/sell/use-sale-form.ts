@@ -3,16 +3,17 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../forms/use-schema-form';
+import { useServices } from '../../services';
 import { useAccount } from '../access/account';
 import { useCatalogQuery } from '../catalog/queries';
 import type { Order } from '../sales/sale-description';
 import { createOrderSchema, type SaleFormValues } from './order-schema';
-import { useSaleDraft, type BillDetails } from './sale-draft';
+import type { KnownBill } from './sale-draft';
 
 export type SaleForm = ReturnType<typeof useSaleForm>;
 
 export function useSaleForm(type: SaleType) {
-  const draft = useSaleDraft();
+  const { saleDraft } = useServices();
   const { locale } = useAccount().deployment;
   const catalogQuery = useCatalogQuery();
   const operators = (catalogQuery.data?.operators ?? []).filter(
@@ -20,7 +21,7 @@ export function useSaleForm(type: SaleType) {
       kind === getOperatorKind(type) && (type !== 'package' || packages.length > 0),
   );
 
-  const form = useSchemaForm(draft.getFormValues(type), (values) =>
+  const form = useSchemaForm(saleDraft.getState()[type], (values) =>
     createOrderSchema(type, values, operators, locale),
   );
   const operatorId = useWatch({ control: form.control, name: 'operatorId' });
@@ -29,9 +30,9 @@ export function useSaleForm(type: SaleType) {
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => draft.setFormValues(type, values),
+        callback: ({ values }) => saleDraft.setState({ [type]: { ...values } }),
       }),
-    [form, draft, type],
+    [form, saleDraft, type],
   );
 
   function setValues(values: Partial<SaleFormValues>): void {
@@ -41,8 +42,8 @@ export function useSaleForm(type: SaleType) {
     }
   }
 
-  function openConfirm(order: Order, bill?: BillDetails): void {
-    draft.setConfirmation({ order, bill });
+  function openConfirm(order: Order, bill?: KnownBill): void {
+    saleDraft.setState({ confirmation: { order, bill } });
     router.navigate('/sell/confirm');
   }
 

@@ -6,7 +6,7 @@ import { useAccount } from '../access/account';
 import { getCatalogQuery } from '../catalog/queries';
 import type { Order } from '../sales/sale-description';
 import { createOrderSchema, type SaleFormValues } from './order-schema';
-import { useSaleDraft } from './sale-draft';
+import { resetDraft } from './sale-draft';
 
 export function toFormValues(order: Order, locale: string): SaleFormValues {
   const target = formatTarget(order.type, order.target, locale);
@@ -21,12 +21,11 @@ export function toFormValues(order: Order, locale: string): SaleFormValues {
 
 export function useSellAgain() {
   const services = useServices();
-  const draft = useSaleDraft();
   const { locale } = useAccount().deployment;
 
   /** Opens the order's form, filled in. */
   function editOrder(order: Order): void {
-    draft.setFormValues(order.type, toFormValues(order, locale));
+    resetDraft(services.saleDraft, order.type, toFormValues(order, locale));
     router.push(`/sell/${order.type}`);
   }
 
@@ -39,7 +38,7 @@ export function useSellAgain() {
       values,
     );
     if (result.success) {
-      draft.setConfirmation({ order: result.output });
+      services.saleDraft.setState({ confirmation: { order: result.output } });
       router.push('/sell/confirm');
     } else {
       editOrder(order);

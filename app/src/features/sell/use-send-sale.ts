@@ -1,8 +1,7 @@
-import { SaleSchema } from '@pos/contract/schemas/sales';
+import { SaleSchema, type Sale } from '@pos/contract/schemas/sales';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
 import { parseResponse } from '../../api/client';
 import { isOutcomeUnknown } from '../../api/errors';
 import { useServices } from '../../services';
@@ -11,12 +10,12 @@ import { BALANCE_KEY } from '../balance/queries';
 import { getCatalogQuery } from '../catalog/queries';
 import { SALE_KEYS, storeSale } from '../sales/sale-cache';
 import type { Order } from '../sales/sale-description';
-import { useSaleDraft } from './sale-draft';
+import { resetDraft } from './sale-draft';
 import {
   findUnansweredSale,
-  markAccepted,
   removeSentSales,
   saveSentSale,
+  setSentStatus,
   useSentSales,
 } from './sent-sales';
 
@@ -25,14 +24,19 @@ const MUTATION_KEY = ['send-sale'];
 /** Sends `order` under one `client_ref`, however often Send is tapped. It never resends by itself. */
 export function useSendSale(order: Order, onRefused: () => void) {
   const services = useServices();
-  const { api, device, queryClient, sentSales } = services;
+  const { api, device, queryClient, saleDraft, sentSales } = services;
   const { store } = useAccount();
-  const draft = useSaleDraft();
-  const [unansweredSale] = useState(findUnansweredSale(useSentSales(), order));
-  const [clientRef] = useState(() => unansweredSale?.clientRef ?? device.generateUuid());
+  const [newClientRef] = useState(() => device.generateUuid());
+  const [unansweredSale, setUnansweredSale] = useState(findUnansweredSale(useSentSales(), order));
+  const clientRef = unansweredSale?.clientRef ?? newClientRef;
+
+  /** The clerk wants a sale in addition to `earlierSales`, so none of their references is reused. */
+  function sellInAdditionTo(earlierSales: Sale[]): void {
+    if (earlierSales.some((sale) => sale.client_ref === clientRef)) setUnansweredSale(undefined);
+  }
 
   function openResult() {
-    draft.clearDraft(order.type);
+    resetDraft(saleDraft, order.type);
     // Confirm leaves the stack, so that Back cannot return to it.
     router.dismissTo('/');
     router.push(`/result/${clientRef}`);
@@ -47,7 +51,7 @@ export function useSendSale(order: Order, onRefused: () => void) {
         storeId: store.id,
         order,
         sentAt,
-        isAccepted: false,
+        status: 'unknown',
       });
       const { type, operator_id, package_id, target, amount } = order;
       const body = { client_ref: clientRef, type, operator_id, package_id, target, amount, pin };
@@ -55,7 +59,7 @@ export function useSendSale(order: Order, onRefused: () => void) {
     },
     onSuccess(sale) {
       storeSale(queryClient, sale);
-      markAccepted(sentSales, clientRef);
+      setSentStatus(sentSales, clientRef, 'pending');
       openResult();
     },
     onError(sendError) {
@@ -74,17 +78,13 @@ export function useSendSale(order: Order, onRefused: () => void) {
     },
   });
 
-  useEffect(() => {
-    if (!isPending) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, [isPending]);
+  useEffect(() => (isPending ? device.blockBackButton() : undefined), [device, isPending]);
 
   function sendSale(pin: string): void {
     // A second tap can arrive before the render that disables the button.
     if (!queryClient.isMutating({ mutationKey: MUTATION_KEY })) mutate(pin);
   }
-  return { sendSale, isSending: isPending, error };
+  return { sendSale, sellInAdditionTo, isSending: isPending, error };
 }
 
 export function useIsSending(): boolean {

@@ -26,10 +26,10 @@ export function SettingsScreen() {
       title={t('settings.title')}
       hero={
         <>
-          <Text variant="headline" color="onBand">
+          <Text variant="headline" color="onHeader">
             {store.name}
           </Text>
-          <Text color="onBandMuted" selectable>
+          <Text color="onHeaderMuted" selectable>
             {t('settings.terminal', { terminalId: store.terminal_id })}
           </Text>
         </>

@@ -1,14 +1,14 @@
-interface SlipLine {
+interface DocumentLine {
   label: string;
   value: string;
 }
 
 /** A document for a paper roll or a message: a receipt or a day close. */
-export interface Slip {
+export interface PrintDocument {
   title: string;
   subtitle: string;
-  figure: string;
-  sections: { heading?: string; lines: SlipLine[] }[];
+  amount: string;
+  sections: { heading?: string; lines: DocumentLine[] }[];
 }
 
 /** A 58 mm roll has a printable width of 48 mm. Thermal paper has no grey. */
@@ -18,11 +18,11 @@ const ROLL_STYLES = `
   header { text-align: center; font-weight: bold; }
   h1 { margin: 0; font-size: 11pt; }
   h2 { margin: 0; font-size: 8pt; }
-  .figure { font-size: 16pt; }
+  .amount { font-size: 16pt; }
   section { margin-top: 2mm; padding-top: 2mm; border-top: 1px dashed; }
   p { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 2mm; margin: 1mm 0; break-inside: avoid; }`;
 
-export function renderSlipHtml({ title, subtitle, figure, sections }: Slip): string {
+export function renderDocumentHtml({ title, subtitle, amount, sections }: PrintDocument): string {
   const body = sections.map(({ heading, lines }) => {
     const rows = lines.map(
       ({ label, value }) => `<p><span>${escapeHtml(label)}</span> <b>${escapeHtml(value)}</b></p>`,
@@ -30,11 +30,11 @@ export function renderSlipHtml({ title, subtitle, figure, sections }: Slip): str
     return `<section>${heading ? `<h2>${escapeHtml(heading)}</h2>` : ''}${rows.join('')}</section>`;
   });
   return `<!doctype html><meta charset="utf-8"><style>${ROLL_STYLES}</style>
-    <header><h1>${escapeHtml(title)}</h1>${escapeHtml(subtitle)}<div class="figure">${escapeHtml(figure)}</div></header>
+    <header><h1>${escapeHtml(title)}</h1>${escapeHtml(subtitle)}<div class="amount">${escapeHtml(amount)}</div></header>
     ${body.join('')}`;
 }
 
-export function renderSlipText({ title, subtitle, sections }: Slip): string {
+export function renderDocumentText({ title, subtitle, sections }: PrintDocument): string {
   const paragraphs = sections.map(({ heading, lines }) =>
     [heading, ...lines.map(({ label, value }) => `${label}: ${value}`)].filter(Boolean).join('\n'),
   );

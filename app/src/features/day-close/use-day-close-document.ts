@@ -1,10 +1,10 @@
 import type { Summary, Totals } from '@pos/contract/schemas/reports';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../access/account';
-import type { Slip } from '../receipt/slip';
+import type { PrintDocument } from '../receipt/print-document';
 
 /** The day close as one document, so that the screen, the message and the paper say the same. */
-export function useDayCloseSlip(summary: Summary): Slip {
+export function useDayCloseDocument(summary: Summary): PrintDocument {
   const { t } = useTranslation();
   const {
     store,
@@ -49,7 +49,7 @@ export function useDayCloseSlip(summary: Summary): Slip {
   return {
     title: store.name,
     subtitle: `${t('dayClose.title')} · ${formatPeriod(summary)}`,
-    figure: formatMoney(confirmed.amount),
+    amount: formatMoney(confirmed.amount),
     sections: sections.filter(({ lines }) => lines.length > 0),
   };
 }

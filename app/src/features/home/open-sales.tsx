@@ -6,19 +6,19 @@ import { usePendingSalesQuery } from '../sales/queries';
 import { SaleLinkRow, SaleRow } from '../sales/sale-row';
 import { useSentSales } from '../sell/sent-sales';
 
-export function PendingSales() {
+export function OpenSales() {
   const { t } = useTranslation();
   const pendingSales = usePendingSalesQuery().data ?? [];
-  const unansweredSales = useSentSales().filter(({ isAccepted }) => !isAccepted);
-  if (pendingSales.length + unansweredSales.length === 0) return null;
+  const unknownOrFailedSales = useSentSales().filter(({ status }) => status !== 'pending');
+  if (pendingSales.length + unknownOrFailedSales.length === 0) return null;
 
   return (
     <View>
-      <SectionHeading>{t('home.inProgress')}</SectionHeading>
-      {unansweredSales.map(({ clientRef, order, sentAt }) => (
+      <SectionHeading>{t('home.openSales')}</SectionHeading>
+      {unknownOrFailedSales.map(({ clientRef, order, sentAt, status }) => (
         <SaleRow
           key={clientRef}
-          sale={{ ...order, status: 'unknown', created_at: sentAt }}
+          sale={{ ...order, status, created_at: sentAt }}
           onPress={() => router.navigate(`/result/${clientRef}`)}
         />
       ))}

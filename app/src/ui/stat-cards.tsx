@@ -3,15 +3,15 @@ import type { Detail } from './rows';
 import { Text } from './text';
 import { RADIUS, SPACE, useColors } from './theme';
 
-/** Labelled figures side by side, leaving out those without a value. */
-export function Figures({ figures }: { figures: Detail[] }) {
+/** Labelled values side by side, leaving out those without a value. */
+export function StatCards({ stats }: { stats: Detail[] }) {
   const colors = useColors();
   return (
     <View style={styles.row}>
-      {figures
+      {stats
         .filter(({ value }) => value)
         .map(({ label, value }) => (
-          <View key={label} accessible style={[styles.figure, { borderColor: colors.divider }]}>
+          <View key={label} accessible style={[styles.card, { borderColor: colors.divider }]}>
             <Text variant="small" color="textMuted">
               {label}
             </Text>
@@ -24,7 +24,7 @@ export function Figures({ figures }: { figures: Detail[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  figure: {
+  card: {
     flexGrow: 1,
     minWidth: '48%',
     maxWidth: '100%',

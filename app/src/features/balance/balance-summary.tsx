@@ -8,8 +8,8 @@ import { SPACE } from '../../ui/theme';
 import { useFormatters } from '../access/account';
 import { useBalanceQuery } from './queries';
 
-/** The balance on Home's band. It is greyed and marked stale when it cannot be refreshed. */
-export function BalanceFigure({ onRefresh }: { onRefresh: () => unknown }) {
+/** The balance on Home's header. It is greyed and marked stale when it cannot be refreshed. */
+export function BalanceSummary({ onRefresh }: { onRefresh: () => unknown }) {
   const { t } = useTranslation();
   const { formatMoney, formatRecentTime } = useFormatters();
   const { data: balance, dataUpdatedAt, isError } = useBalanceQuery();
@@ -23,14 +23,14 @@ export function BalanceFigure({ onRefresh }: { onRefresh: () => unknown }) {
 
   return (
     <>
-      <Text variant="label" color="onBandMuted">
+      <Text variant="label" color="onHeaderMuted">
         {t('balance.title')}
       </Text>
-      <Text variant="figure" color={isStale ? 'onBandStale' : 'onBand'}>
+      <Text variant="display" color={isStale ? 'onHeaderStale' : 'onHeader'}>
         {balance ? formatMoney(balance.amount) : '—'}
       </Text>
       <View style={styles.freshness}>
-        <Text variant="small" color="onBandMuted" style={styles.freshnessText}>
+        <Text variant="small" color="onHeaderMuted" style={styles.freshnessText}>
           {describeFreshness()}
         </Text>
         <IconButton icon={RefreshCwIcon} label={t('common.refresh')} onPress={onRefresh} />

@@ -7,16 +7,16 @@ import { LIGHT_COLORS, SPACE } from '../../ui/theme';
 import { STATUS_APPEARANCES } from '../sales/sale-status';
 
 /** The view that is shared as an image. It is opaque white in dark mode too, with square corners. */
-export function ReceiptPaper({ receipt, ref }: { receipt: Receipt; ref: Ref<View> }) {
+export function ReceiptView({ receipt, ref }: { receipt: Receipt; ref: Ref<View> }) {
   const { icon: StatusIcon, color } = STATUS_APPEARANCES[receipt.status];
   return (
     // Android drops a layout-only view from its hierarchy unless it is not collapsable.
-    <View ref={ref} collapsable={false} style={styles.paper}>
+    <View ref={ref} collapsable={false} style={styles.receipt}>
       <View style={styles.header}>
-        <Text variant="title" isCentered style={styles.ink}>
+        <Text variant="title" isCentered style={styles.text}>
           {receipt.store_name}
         </Text>
-        <Text variant="figure" style={styles.ink}>
+        <Text variant="display" style={styles.text}>
           {receipt.formatted_amount}
         </Text>
         <View style={styles.status}>
@@ -28,21 +28,21 @@ export function ReceiptPaper({ receipt, ref }: { receipt: Receipt; ref: Ref<View
       </View>
       {receipt.lines.map(({ label, value }) => (
         <SplitLine key={label}>
-          <Text variant="small" style={styles.mutedInk}>
+          <Text variant="small" style={styles.mutedText}>
             {label}
           </Text>
-          <Text variant="label" style={styles.ink}>
+          <Text variant="label" style={styles.text}>
             {value}
           </Text>
         </SplitLine>
       ))}
-      <Text variant="small" isCentered style={styles.mutedInk}>{`#${receipt.number}`}</Text>
+      <Text variant="small" isCentered style={styles.mutedText}>{`#${receipt.number}`}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  paper: { gap: SPACE.sm, padding: SPACE.lg, backgroundColor: LIGHT_COLORS.surface },
+  receipt: { gap: SPACE.sm, padding: SPACE.lg, backgroundColor: LIGHT_COLORS.surface },
   header: {
     alignItems: 'center',
     paddingBottom: SPACE.lg,
@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
-  ink: { color: LIGHT_COLORS.text },
-  mutedInk: { color: LIGHT_COLORS.textMuted },
+  text: { color: LIGHT_COLORS.text },
+  mutedText: { color: LIGHT_COLORS.textMuted },
 });
