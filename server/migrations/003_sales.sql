@@ -1,8 +1,5 @@
 -- Sales, their receipts, and the queue of sales that the gateway has yet to resolve.
 
-create extension if not exists pg_trgm;
-create extension if not exists btree_gin;
-
 create type sale_type as enum ('topup', 'package', 'payment');
 create type sale_status as enum ('pending', 'confirmed', 'failed', 'reversed');
 create type failure_code as enum ('rejected', 'timed_out');
@@ -42,9 +39,24 @@ create index transactions_failed on transactions (store_id, created_at, id, type
   where failed_at is not null;
 create index transactions_reversed on transactions (store_id, created_at, id)
   where reversed_at is not null;
+
+-- One key for each run of four characters in target, salted with the store. Digits have only 1,000
+-- trigrams, so pg_trgm's lists would be ten times as long, and shared by all stores.
+create function get_search_keys(store_id uuid, target text) returns int[]
+language plpgsql immutable parallel safe as $$
+declare
+  salt constant int := uuid_hash(store_id);
+  keys int[] := '{}';
+begin
+  for start_index in 1 .. length(target) - 3 loop
+    keys[start_index] := hashtext(substr(target, start_index, 4)) # salt;
+  end loop;
+  return keys;
+end $$;
+
 -- Every search scans the pending list, and one sale pays for merging it, so it is kept short.
-create index transactions_search on transactions using gin (store_id, target gin_trgm_ops)
-  with (gin_pending_list_limit = 256);
+create index transactions_search on transactions using gin (get_search_keys(store_id, target))
+  with (gin_pending_list_limit = 128);
 
 create function apply_status_change() returns trigger language plpgsql as $$
 begin

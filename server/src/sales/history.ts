@@ -15,6 +15,7 @@ import { selectStoreSales } from './sale';
 const DUPLICATE_LOOKBACK_MS = 24 * 3_600_000;
 const REGULARS_LOOKBACK_SALE_COUNT = 200;
 const REGULARS_PER_TYPE = 8;
+const SEARCH_KEY_LENGTH = 4;
 
 export function listSales(
   db: Database,
@@ -34,8 +35,10 @@ export function listSales(
   if (status) query = query.where(hasStatus(session.store.id, status));
   if (clientRef) query = query.where('client_ref', '=', clientRef);
 
-  const searchTerms = getSearchTerms(filter.search ?? '', locale);
-  if (searchTerms.length > 0) query = query.where((eb) => eb.or(searchTerms.map(containsTerm)));
+  const matches = getSearchTerms(filter.search ?? '', locale).map((term) =>
+    containsTerm(session.store.id, term),
+  );
+  if (matches.length > 0) query = query.where((eb) => eb.or(matches));
   return fetchNewestPage(query, 'transactions', filter);
 }
 
@@ -101,8 +104,10 @@ function hasStatus(storeId: string, status: SaleStatus): RawBuilder<boolean> {
   }
 }
 
-function containsTerm(term: string): RawBuilder<boolean> {
-  // A few digits match so often that the newest rows fill a page sooner than the search index does.
-  if (/^\d{1,3}$/.test(term)) return sql`strpos(target, ${term}) > 0`;
-  return sql`target like ${`%${term.replace(/[\\%_]/g, '\\$&')}%`}`;
+function containsTerm(storeId: string, term: string): RawBuilder<boolean> {
+  const isSubstring = sql<boolean>`strpos(target, ${term}) > 0`;
+  // A shorter term has no search key, but matches so often that the newest rows soon fill a page.
+  if (term.length < SEARCH_KEY_LENGTH) return isSubstring;
+  return sql`(${isSubstring}
+    and get_search_keys(store_id, target) @> get_search_keys(${storeId}, ${term}))`;
 }
