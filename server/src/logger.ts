@@ -1,6 +1,12 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+/** Many lines share one write. The buffer is also flushed when the process exits. */
+const STDOUT_BUFFERING = { sync: false, minLength: 4096, periodicFlush: 50 };
+
+export function createLogger(
+  level: string,
+  destination: DestinationStream = pino.destination(STDOUT_BUFFERING),
+): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }
 

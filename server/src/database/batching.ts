@@ -61,7 +61,10 @@ export function createBatchRunner(
     {
       cache: false,
       maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: setImmediate,
+      batchScheduleFn: (dispatch) =>
+        statement.batchDelayMs
+          ? setTimeout(dispatch, statement.batchDelayMs)
+          : setImmediate(dispatch),
     },
   );
 

@@ -6,6 +6,8 @@ import { createPool } from './pool';
 export interface PreparedStatement {
   name: string;
   text: string;
+  /** How long a batch collects calls. By default, for one turn of the event loop. */
+  batchDelayMs?: number;
 }
 
 /**

@@ -51,12 +51,7 @@ export async function listDuplicateSales(
   const windowStart = getDatabaseTime(-DUPLICATE_WINDOW_MS);
   const query = selectStoreSales(db, session.store.id)
     .where('created_at', '>', getDatabaseTime(-DUPLICATE_LOOKBACK_MS))
-    // With `=`, the planner would use the search index, which is slower than one day's rows.
-    .where(
-      'target',
-      'is not distinct from',
-      requireValid('target', parseTarget(type, target, locale)),
-    )
+    .where('target', '=', requireValid('target', parseTarget(type, target, locale)))
     .where('amount', '=', requireValid('amount', parseAmount(amount, locale)))
     .where((eb) =>
       eb.or([

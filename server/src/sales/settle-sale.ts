@@ -14,6 +14,7 @@ const PROVIDER_TEXT_MAX_LENGTH = 200;
  */
 const SETTLE_SALE = {
   name: 'settle_sale',
+  batchDelayMs: 10,
   text: `
     with ${defineBatch(`
       id uuid, status sale_status, provider_ref text, failure_code failure_code,
