@@ -66,6 +66,10 @@ create table packages (
   unique (operator_id, code)
 );
 
+-- A catalog file's codes are matched in any letter case.
+create index on operators (upper(code));
+create index on packages (upper(code), operator_id);
+
 -- Servers cache the three tables above, and read this counter with every session.
 create table catalog_version (
   is_singleton boolean primary key default true check (is_singleton),
