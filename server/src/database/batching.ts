@@ -27,8 +27,8 @@ export function defineBatch(columns: string): string {
 }
 
 /**
- * Returns a function that runs `statement` for one input. The calls of one turn of the event loop
- * share a round trip and a commit, so batches grow with load and an idle server adds no wait.
+ * Returns a function that runs `statement` for one input. Calls that are made together share a
+ * round trip and a commit, so batches grow with load.
  */
 export function createBatchRunner(
   statements: StatementPool,

@@ -8,8 +8,8 @@ import type { Session } from '../accounts/sessions';
 import type { Context } from '../context';
 import { ProblemError, requireValid } from '../http/problem';
 import { findProduct, type Order } from './catalog-check';
-import { getIssuer, selectSales } from './sale';
 import { insertSale } from './insert-sale';
+import { getIssuer, selectSales } from './sale';
 import { submitSale } from './submit-sale';
 
 /** Send, status, receipt and balance. The balance bounds sales, so the rate limit need not. */
@@ -23,6 +23,7 @@ export async function createSale(
 ): Promise<Sale> {
   const order = parseOrder(request, session.catalog.deployment.locale);
 
+  /** Counts the PIN attempt. A repeated `client_ref` then wins over any other refusal. */
   async function replayOrRefuse(refusal: ProblemCode): Promise<Sale> {
     await requireSessionPin(context, session, request.pin);
     const firstSale = await findFirstSale(context, session, order);
