@@ -6,8 +6,8 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 function createCallerOfSlowProvider() {
-  const getSaleStatus = () =>
-    new Promise((resolve) => setTimeout(resolve, 60_000, { status: 'CONFIRMED' }));
+  const getSaleStatus = (client_ref) =>
+    new Promise((resolve) => setTimeout(resolve, 60_000, { client_ref, status: 'CONFIRMED' }));
   return new GatewayCaller({ getSaleStatus }, createMetrics());
 }
 
@@ -39,4 +39,10 @@ it('waits for the final check of a provider that has answered slowly', async () 
   const caller = createCallerOfSlowProvider();
   await getOutcomes(caller.pollSaleStatus('A'));
   expect(await getOutcomes(caller.getFinalSaleStatus('B'))).toEqual(['CONFIRMED']);
+});
+
+it('rejects an undecided reply for another client_ref', async () => {
+  const getSaleStatus = async () => ({ client_ref: 'B', status: 'UNKNOWN' });
+  const caller = new GatewayCaller({ getSaleStatus }, createMetrics());
+  await expect(caller.pollSaleStatus('A')).rejects.toThrow('client_ref B, not A');
 });

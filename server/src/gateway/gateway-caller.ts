@@ -1,7 +1,7 @@
 import type { GatewayReply } from '@pos/contract/schemas/gateway';
 import { runWithTimeout } from '../async/timeout';
 import type { Metrics } from '../metrics';
-import { RequestNotSentError, type Gateway } from './gateway';
+import { RequestNotSentError, type Gateway, type GatewaySale } from './gateway';
 
 export const SUBMIT_TIMEOUT_MS = 120_000;
 
@@ -44,8 +44,22 @@ export class GatewayCaller {
     return CALL_LIMITS[operation].maxConcurrency - this.#activeCallCounts[operation];
   }
 
-  getSaleStatus(clientRef: string, operation: GatewayOperation): Promise<GatewayReply> {
-    return this.call(operation, (gateway, signal) => gateway.getSaleStatus(clientRef, signal));
+  async submitSale(sale: GatewaySale): Promise<GatewayReply> {
+    const reply = await this.call('submit', (gateway, signal) => gateway.submitSale(sale, signal));
+    return requireReplyFor(sale.client_ref, reply);
+  }
+
+  async getSaleStatus(
+    clientRef: string,
+    operation: GatewayOperation,
+    timeoutMs?: number,
+  ): Promise<GatewayReply> {
+    const reply = await this.call(
+      operation,
+      (gateway, signal) => gateway.getSaleStatus(clientRef, signal),
+      timeoutMs,
+    );
+    return requireReplyFor(clientRef, reply);
   }
 
   /**
@@ -71,11 +85,7 @@ export class GatewayCaller {
   getFinalSaleStatus(clientRef: string): Promise<GatewayReply> {
     const isProviderSlow = Date.now() - this.#lastSlowReplyAtMs < SLOW_PROVIDER_WINDOW_MS;
     const { timeoutMs } = CALL_LIMITS[isProviderSlow ? 'long_status' : 'final_status'];
-    return this.call(
-      'final_status',
-      (gateway, signal) => gateway.getSaleStatus(clientRef, signal),
-      timeoutMs,
-    );
+    return this.getSaleStatus(clientRef, 'final_status', timeoutMs);
   }
 
   async call<Result>(
@@ -99,4 +109,9 @@ export class GatewayCaller {
       stopTimer({ operation, result });
     }
   }
+}
+
+function requireReplyFor(clientRef: string, reply: GatewayReply): GatewayReply {
+  if (reply.client_ref === clientRef) return reply;
+  throw new Error(`gateway replied for client_ref ${reply.client_ref}, not ${clientRef}`);
 }

@@ -42,9 +42,6 @@ export async function applyGatewayReply(
   issuer: ReceiptIssuer,
   reply: GatewayReply,
 ): Promise<void> {
-  if (reply.client_ref !== sale.client_ref) {
-    throw new Error(`gateway replied for client_ref ${reply.client_ref}, not ${sale.client_ref}`);
-  }
   const providerRef = sanitizeProviderText(reply.provider_ref);
 
   if (reply.status === 'CONFIRMED') {

@@ -117,6 +117,6 @@ async function expireSale(context: Context, { client_ref: clientRef }: Lease): P
     context.logger.warn({ err: error, client_ref: clientRef }, 'final status check failed');
   });
   const { sale, issuer } = await getSaleByClientRef(context, clientRef);
-  if (reply?.client_ref === clientRef) await applyGatewayReply(context, sale, issuer, reply);
+  if (reply) await applyGatewayReply(context, sale, issuer, reply);
   await timeOutSale(context, sale, issuer);
 }

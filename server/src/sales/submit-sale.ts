@@ -27,9 +27,7 @@ export async function submitSale(
     amount: sale.amount,
   };
   try {
-    const reply = await context.gateway.call('submit', (gateway, signal) =>
-      gateway.submitSale(request, signal),
-    );
+    const reply = await context.gateway.submitSale(request);
     await applyGatewayReply(context, sale, issuer, reply);
   } catch (error) {
     if (error instanceof RequestNotSentError) {
